@@ -1,0 +1,17 @@
+import type { Clock } from './clock';
+import type { DateTimePickerComponent } from './date-time-picker';
+import type { FileStore } from './file-store';
+import type { LinkOpener } from './link-opener';
+import type { SqliteConnection } from './sqlite-connection';
+
+/** The device capabilities that services use. */
+export type ServiceDependencies = {
+  openSqliteConnection: () => SqliteConnection;
+  clock: Clock;
+  generateId: () => string;
+  fileStore: FileStore;
+  linkOpener: LinkOpener;
+};
+
+/** Everything that an entry point passes to `registerApp`. */
+export type AppDependencies = ServiceDependencies & { DateTimePicker: DateTimePickerComponent };

@@ -1,0 +1,6 @@
+export type LinkOpener = {
+  /** Resolves to `false` when no installed app handles `url`. */
+  openUrl: (url: string) => Promise<boolean>;
+  /** Opens the share sheet. Resolves to `false` on a reported dismissal, which only iOS reports. */
+  shareText: (text: string) => Promise<boolean>;
+};
