@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '../../theme/theme';
+import { spacing } from '../../theme/tokens';
+
+/** The root of every screen. The last child applies the bottom safe area inset. */
+export function Screen({ children }: { children?: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const backgroundColor = useColors().background;
+  const padding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  return <View style={[styles.screen, padding, { backgroundColor }]}>{children}</View>;
+}
+
+/** A scrolling column with the screen margins and a gap between its children. */
+export function ScrollContent({ children }: { children: ReactNode }): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  scrollContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+});
