@@ -1,0 +1,17 @@
+import { Linking, Share } from 'react-native';
+
+import type { LinkOpener } from '../ports/link-opener';
+
+export const nativeLinkOpener: LinkOpener = {
+  // `canOpenURL` needs each scheme in the manifest; `openURL` rejects when no app handles the URL.
+  openUrl: (url) =>
+    Linking.openURL(url).then(
+      () => true,
+      () => false,
+    ),
+
+  async shareText(text) {
+    const { action } = await Share.share({ message: text });
+    return action === Share.sharedAction;
+  },
+};

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../components/layout/screen';
+import { TabHeader } from '../../components/navigation/headers';
+
+export function PartiesScreen(): ReactNode {
+  return (
+    <Screen>
+      <TabHeader title="Parties" />
+    </Screen>
+  );
+}

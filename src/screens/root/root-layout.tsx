@@ -1,0 +1,23 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { createQueryClient } from '../../query-hooks/query-client';
+import { RootStack } from './root-stack';
+import { StartupBoundary } from './startup-boundary';
+
+export function RootLayout(): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <StartupBoundary>
+            <RootStack />
+          </StartupBoundary>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
