@@ -1,0 +1,27 @@
+import type { LinkOpener } from '../../src/ports/link-opener';
+
+export type FakeLinkOpener = LinkOpener & {
+  openedUrls: string[];
+  sharedTexts: string[];
+  /** The schemes that no installed app handles, such as `whatsapp`. */
+  unsupportedSchemes: string[];
+};
+
+export function createFakeLinkOpener(): FakeLinkOpener {
+  const linkOpener: FakeLinkOpener = {
+    openedUrls: [],
+    sharedTexts: [],
+    unsupportedSchemes: [],
+    async openUrl(url) {
+      if (linkOpener.unsupportedSchemes.some((scheme) => url.startsWith(`${scheme}:`)))
+        return false;
+      linkOpener.openedUrls.push(url);
+      return true;
+    },
+    async shareText(text) {
+      linkOpener.sharedTexts.push(text);
+      return true;
+    },
+  };
+  return linkOpener;
+}

@@ -1,0 +1,6 @@
+import { createSamplePractice } from '../sample-data/sample-practice';
+import type { ScenarioContext } from '../sample-data/scenario';
+
+export default function setUpScenario(context: ScenarioContext): void {
+  createSamplePractice(context);
+}
