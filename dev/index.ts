@@ -1,5 +1,6 @@
 import { registerApp } from '../src/register-app';
 import { createServiceContext } from '../src/services/service-context';
+import { browserFileDialogs } from './fakes/browser-file-dialogs';
 import { FakeDateTimePicker } from './fakes/fake-date-time-picker';
 import { createFakeServiceDependencies } from './fakes/fake-service-dependencies';
 import { SCENARIO_NOW, type Scenario } from './sample-data/scenario';
@@ -15,6 +16,7 @@ async function startPreview(): Promise<void> {
   const setUpScenario = loadScenario(scenarioName ?? DEFAULT_SCENARIO_NAME);
   const dependencies = await createFakeServiceDependencies(SCENARIO_NOW);
   await setUpScenario(await createServiceContext(dependencies));
+  Object.assign(dependencies.fileStore, browserFileDialogs);
 
   // Playwright controls the fakes through `window.fakes`.
   Object.assign(window, { fakes: dependencies });

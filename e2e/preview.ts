@@ -21,6 +21,18 @@ export async function clickControl(page, name, role = 'button') {
   await page.getByRole(role, { name, exact: true }).click();
 }
 
+/** Clicks the control that opens the file chooser, then chooses a file with `content`. */
+export async function chooseFile(page, controlName, fileName, content) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickControl(page, controlName);
+  const file = {
+    name: fileName,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  };
+  await (await fileChooser).setFiles(file);
+}
+
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
