@@ -1,16 +1,21 @@
 import { router } from 'expo-router';
 
 import { showToast, type ToastAction } from '../components/overlays/toast';
+import { formatDate } from '../domain/formatting/date-formats';
 import { formatCount } from '../domain/formatting/text-formats';
 import { RETURN_TYPE_LABELS } from '../domain/returns/return-types';
-import type { Task, TaskId } from '../domain/tasks/task';
+import { WORKFLOW_STATUS_LABELS, type Task, type TaskId } from '../domain/tasks/task';
 import { getToday, type ServiceContext } from '../services/service-context';
 import {
   completeTasks,
   markTasksNotApplicable,
   reopenTasks,
+  setEditedDueDate,
+  setWorkflowStatus,
   undoTaskEdit,
+  type DueDateEdit,
   type TaskEditResult,
+  type WorkflowStatusEdit,
 } from '../services/tasks/edit-tasks';
 import { useAppContext } from './app-context';
 import {
@@ -79,5 +84,27 @@ export function useReopenTasks(options?: TaskEditOptions<TaskId[]>): ServiceMuta
   return useUndoableTaskEdit(reopenTasks, {
     ...options,
     formatMessage: (subject) => `${subject} moved back to pending`,
+  });
+}
+
+export function useSetWorkflowStatus(
+  options?: TaskEditOptions<WorkflowStatusEdit>,
+): ServiceMutation<WorkflowStatusEdit> {
+  return useUndoableTaskEdit(setWorkflowStatus, {
+    ...options,
+    formatMessage: (subject, { workflowStatus }) =>
+      `${subject} set to ${WORKFLOW_STATUS_LABELS[workflowStatus]}`,
+  });
+}
+
+export function useSetEditedDueDate(
+  options?: TaskEditOptions<DueDateEdit>,
+): ServiceMutation<DueDateEdit> {
+  return useUndoableTaskEdit(setEditedDueDate, {
+    ...options,
+    formatMessage: (subject, { editedDueDate }) =>
+      editedDueDate === null
+        ? `Due date reset for ${subject}`
+        : `${subject} now due ${formatDate(editedDueDate)}`,
   });
 }
