@@ -1,0 +1,77 @@
+import { sortBy } from 'es-toolkit';
+
+import { addMonths } from '../calendar/dates';
+import { getPeriod, parsePeriodLabel, type Period } from '../calendar/periods';
+import { formatShortPeriod } from '../formatting/date-formats';
+import type { ReturnKey } from '../tasks/task';
+import { RETURN_TYPE_LABELS, type GstReturnType } from './return-types';
+
+/** Tests the period of a prerequisite against the period of the return that depends on it. */
+type PeriodRelation = (prerequisite: Period, dependent: Period) => boolean;
+
+function isSamePeriod(first: Period, second: Period): boolean {
+  return first.label === second.label;
+}
+
+function isBefore(first: Period, second: Period): boolean {
+  return first.endMonth < second.startMonth;
+}
+
+export function isImmediatelyBefore(first: Period, second: Period): boolean {
+  return addMonths(first.endMonth, 1) === second.startMonth;
+}
+
+function isImmediatelyBeforeQuarter(first: Period, second: Period): boolean {
+  return isImmediatelyBefore(first, getPeriod('QUARTER', second.startMonth));
+}
+
+function isWithin(inner: Period, outer: Period): boolean {
+  return inner.startMonth >= outer.startMonth && inner.endMonth <= outer.endMonth;
+}
+
+/** For each return type, the returns that the portal requires first. */
+const PREREQUISITES: Partial<
+  Record<GstReturnType, Partial<Record<GstReturnType, PeriodRelation>>>
+> = {
+  GSTR3B: { GSTR1: isSamePeriod, GSTR3B: isBefore },
+  GSTR1: { GSTR1: isBefore, GSTR3B: isImmediatelyBefore },
+  IFF: { GSTR3B: isImmediatelyBeforeQuarter },
+  GSTR4: { CMP08: isWithin },
+  GSTR9: { GSTR1: isWithin, GSTR3B: isWithin },
+};
+
+function isPrerequisite(prerequisite: ReturnKey, dependent: ReturnKey): boolean {
+  const isRequiredPeriod = PREREQUISITES[dependent.returnType]?.[prerequisite.returnType];
+  if (!isRequiredPeriod) return false;
+  return isRequiredPeriod(
+    parsePeriodLabel(prerequisite.periodLabel),
+    parsePeriodLabel(dependent.periodLabel),
+  );
+}
+
+/** Within one period, `GSTR1` sorts before `GSTR3B`, which is also their filing order. */
+function findFirstToFile<Key extends ReturnKey>(tasks: Key[]): Key | undefined {
+  const getEndMonth = (task: Key): string => parsePeriodLabel(task.periodLabel).endMonth;
+  return sortBy(tasks, [getEndMonth, 'returnType'])[0];
+}
+
+/** Returns the earliest of `pendingPartyTasks` that the portal requires before `task`. */
+export function findBlockingTask<Key extends ReturnKey>(
+  task: ReturnKey,
+  pendingPartyTasks: Key[],
+): Key | undefined {
+  return findFirstToFile(pendingPartyTasks.filter((other) => isPrerequisite(other, task)));
+}
+
+/** Returns the earliest of `pendingPartyTasks` that the portal accepts only after `task`. */
+export function findBlockedTask<Key extends ReturnKey>(
+  task: ReturnKey,
+  pendingPartyTasks: Key[],
+): Key | undefined {
+  return findFirstToFile(pendingPartyTasks.filter((other) => isPrerequisite(task, other)));
+}
+
+/** "File GSTR-1 for Dec first" */
+export function formatBlockingHint({ returnType, periodLabel }: ReturnKey): string {
+  return `File ${RETURN_TYPE_LABELS[returnType]} for ${formatShortPeriod(periodLabel)} first`;
+}
