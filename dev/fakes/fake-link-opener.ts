@@ -5,6 +5,8 @@ export type FakeLinkOpener = LinkOpener & {
   sharedTexts: string[];
   /** The schemes that no installed app handles, such as `whatsapp`. */
   unsupportedSchemes: string[];
+  /** Makes `shareText` report a dismissal, as iOS does. */
+  isShareDismissed: boolean;
 };
 
 export function createFakeLinkOpener(): FakeLinkOpener {
@@ -12,6 +14,8 @@ export function createFakeLinkOpener(): FakeLinkOpener {
     openedUrls: [],
     sharedTexts: [],
     unsupportedSchemes: [],
+    isShareDismissed: false,
+    smsBodySeparator: '?',
     async openUrl(url) {
       if (linkOpener.unsupportedSchemes.some((scheme) => url.startsWith(`${scheme}:`)))
         return false;
@@ -19,6 +23,7 @@ export function createFakeLinkOpener(): FakeLinkOpener {
       return true;
     },
     async shareText(text) {
+      if (linkOpener.isShareDismissed) return false;
       linkOpener.sharedTexts.push(text);
       return true;
     },
