@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
@@ -36,9 +36,16 @@ export const TABS: Tab[] = [
 /** Five labels fit on a 360-point screen only up to this text scale. */
 const MAX_LABEL_SCALE = 1.2;
 
-export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({
+  state,
+  descriptors,
+  emitter,
+  navigateToTab,
+  insets,
+}: BottomTabBarProps): ReactNode {
   const colors = useColors();
-  const selectedRouteName = state.routes[state.index]?.name;
+  const selectedRoute = state.routes[state.index];
+  const selectedRouteName = selectedRoute?.name;
 
   function selectTab(routeName: string): void {
     const route = state.routes.find(({ name }) => name === routeName);
@@ -49,7 +56,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
   }
 
   return (
-    <View
+    <Animated.View
       role="tablist"
       style={[
         styles.bar,
@@ -58,6 +65,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
           borderColor: colors.divider,
           paddingBottom: insets.bottom,
         },
+        selectedRoute && descriptors[selectedRoute.key]?.options.tabBarStyle,
       ]}
     >
       {TABS.map(({ routeName, label, icon, selectedIcon }) => {
@@ -87,7 +95,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
           </Touchable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 
