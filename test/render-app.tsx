@@ -37,9 +37,17 @@ export async function renderApp(context, initialUrl = '/') {
   return app;
 }
 
-export async function resumeApp() {
-  await act(() => appStateListeners.forEach((listener) => listener('active')));
+async function setAppState(state) {
+  await act(() => appStateListeners.forEach((listener) => listener(state)));
   await flushUpdates();
+}
+
+export async function backgroundApp() {
+  await setAppState('background');
+}
+
+export async function resumeApp() {
+  await setAppState('active');
 }
 
 /** Presses the control with the accessible name `name`, then flushes the resulting updates. */

@@ -20,7 +20,7 @@ export type SavePartyInput = {
   backlogKeys?: ReturnKey[];
 };
 
-function buildPartyChange(context: ServiceContext, input: SavePartyInput): PartyChange {
+export function buildPartyChange(context: ServiceContext, input: SavePartyInput): PartyChange {
   const now = context.clock.getNow();
   const oldParty = selectParty(context.database, input.partyId);
   const newParty = oldParty
