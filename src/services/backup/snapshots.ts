@@ -1,0 +1,106 @@
+import { difference, orderBy, pick } from 'es-toolkit';
+
+import { selectRecordCounts } from '../../database/backup-queries';
+import { parseBackup } from '../../domain/backup/parse-backup';
+import {
+  MAX_SNAPSHOT_COUNT,
+  type Snapshot,
+  type SnapshotReason,
+} from '../../domain/backup/snapshot';
+import type { ProgressListener } from '../../domain/backup/validate-backup';
+import { getCurrentInstant, type ServiceContext } from '../service-context';
+import { getSettings } from '../settings';
+import { replaceAllData } from './replace-all-data';
+import { serializeBackup } from './serialize-backup';
+
+// A snapshot is a backup file and a metadata file. Only the metadata file is listed. It is written
+// last and deleted first, so every listed snapshot has a complete backup file.
+const METADATA_FILE_SUFFIX = '.metadata.json';
+
+function getMetadataFileName({ id }: Snapshot): string {
+  return `${id}${METADATA_FILE_SUFFIX}`;
+}
+
+function getBackupFileName({ id }: Snapshot): string {
+  return `${id}.backup.json`;
+}
+
+/** Lists the snapshots, newest first. */
+export async function listSnapshots({ fileStore }: ServiceContext): Promise<Snapshot[]> {
+  const directory = fileStore.snapshotDirectory;
+  const fileNames = directory.listFileNames().filter((name) => name.endsWith(METADATA_FILE_SUFFIX));
+  const contents = await Promise.all(fileNames.map((name) => directory.readFile(name)));
+  const snapshots = contents.map((bytes): Snapshot => JSON.parse(new TextDecoder().decode(bytes)));
+  return orderBy(snapshots, ['id'], ['desc']);
+}
+
+async function writeSnapshot(
+  context: ServiceContext,
+  reason: SnapshotReason,
+  deletedPartyName?: string,
+): Promise<void> {
+  const directory = context.fileStore.snapshotDirectory;
+  const [newestSnapshot] = await listSnapshots(context);
+  const snapshot: Snapshot = {
+    id: (newestSnapshot?.id ?? 0) + 1,
+    reason,
+    deletedPartyName: deletedPartyName ?? null,
+    createdAt: getCurrentInstant(context),
+    recordCounts: selectRecordCounts(context.database),
+    exportStatus: pick(getSettings(context), ['lastExportedAt', 'firstUnexportedChangeAt']),
+  };
+  const metadata = new TextEncoder().encode(JSON.stringify(snapshot));
+  await directory.writeFile(getBackupFileName(snapshot), serializeBackup(context));
+  await directory.writeFile(getMetadataFileName(snapshot), metadata);
+}
+
+/** Keeps the newest `retainedCount` snapshots. Also deletes files left by an interrupted write. */
+async function evictSnapshots(context: ServiceContext, retainedCount: number): Promise<void> {
+  const directory = context.fileStore.snapshotDirectory;
+  const snapshots = await listSnapshots(context);
+  for (const snapshot of snapshots.slice(retainedCount)) {
+    directory.deleteFile(getMetadataFileName(snapshot));
+  }
+  const retainedFileNames = snapshots
+    .slice(0, retainedCount)
+    .flatMap((snapshot) => [getMetadataFileName(snapshot), getBackupFileName(snapshot)]);
+  for (const name of difference(directory.listFileNames(), retainedFileNames)) {
+    directory.deleteFile(name);
+  }
+}
+
+/** Saves the current data. Await it before the change, so that a failure prevents the change. */
+export async function saveSnapshot(
+  context: ServiceContext,
+  reason: SnapshotReason,
+  deletedPartyName?: string,
+): Promise<void> {
+  await writeSnapshot(context, reason, deletedPartyName);
+  await evictSnapshots(context, MAX_SNAPSHOT_COUNT);
+}
+
+export async function restoreSnapshot(
+  context: ServiceContext,
+  snapshot: Snapshot,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const directory = context.fileStore.snapshotDirectory;
+  const backup = await parseBackup(
+    await directory.readFile(getBackupFileName(snapshot)),
+    onProgress,
+  );
+  const { lastExportedAt, firstUnexportedChangeAt } = snapshot.exportStatus;
+
+  await writeSnapshot(context, 'SNAPSHOT_RESTORE');
+  replaceAllData(context, backup, {
+    lastExportedAt,
+    // The newest exported file can differ from the restored data, so restoring counts as a change.
+    firstUnexportedChangeAt: firstUnexportedChangeAt ?? getCurrentInstant(context),
+  });
+  // Eviction follows the commit, so that a failed restore of the oldest snapshot can be retried.
+  await evictSnapshots(context, MAX_SNAPSHOT_COUNT);
+}
+
+export function deleteAllSnapshots(context: ServiceContext): Promise<void> {
+  return evictSnapshots(context, 0);
+}
