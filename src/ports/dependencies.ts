@@ -2,6 +2,8 @@ import type { Clock } from './clock';
 import type { DateTimePickerComponent } from './date-time-picker';
 import type { FileStore } from './file-store';
 import type { LinkOpener } from './link-opener';
+import type { NotificationScheduler } from './notification-scheduler';
+import type { NotificationSettings } from './notification-settings';
 import type { SqliteConnection } from './sqlite-connection';
 
 /** The device capabilities that services use. */
@@ -11,6 +13,8 @@ export type ServiceDependencies = {
   generateId: () => string;
   fileStore: FileStore;
   linkOpener: LinkOpener;
+  notificationScheduler: NotificationScheduler;
+  notificationSettings: NotificationSettings;
 };
 
 /** Everything that an entry point passes to `registerApp`. */

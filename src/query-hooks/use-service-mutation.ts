@@ -23,7 +23,10 @@ export type ServiceMutation<Input> = {
   isPending: boolean;
 };
 
-/** Runs a service that writes, then refetches the visible queries. */
+/**
+ * Runs a service that writes, then refetches the visible queries. `useReconciliationAfterWrites`
+ * observes each success and updates the scheduled notifications.
+ */
 export function useServiceMutation<Input = void, Result = void>(
   service: (context: ServiceContext, input: Input) => Result | Promise<Result>,
   {

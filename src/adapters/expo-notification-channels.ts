@@ -1,0 +1,34 @@
+import { once } from 'es-toolkit';
+import {
+  AndroidImportance,
+  getNotificationChannelsAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import {
+  NOTIFICATION_CHANNEL_LABELS,
+  NOTIFICATION_CHANNELS,
+  type NotificationChannel,
+} from '../domain/notifications/notification';
+
+/** Android needs the channels before it shows the permission prompt or a notification. */
+export const createChannels = once(async (): Promise<void> => {
+  if (Platform.OS !== 'android') return;
+  for (const channel of NOTIFICATION_CHANNELS) {
+    await setNotificationChannelAsync(channel, {
+      name: NOTIFICATION_CHANNEL_LABELS[channel],
+      importance: AndroidImportance.HIGH,
+    });
+  }
+});
+
+export async function listBlockedChannels(): Promise<NotificationChannel[]> {
+  if (Platform.OS !== 'android') return [];
+  const systemChannels = await getNotificationChannelsAsync();
+  return NOTIFICATION_CHANNELS.filter((channel) =>
+    systemChannels.some(
+      ({ id, importance }) => id === channel && importance === AndroidImportance.NONE,
+    ),
+  );
+}

@@ -1,0 +1,29 @@
+import dayjs from 'dayjs';
+
+import type { IsoInstant } from '../calendar/dates';
+import type { Reminder } from './reminder';
+
+const REPEAT_UNITS = { DAILY: 'day', WEEKLY: 'week', MONTHLY: 'month' } as const;
+
+/** Adds whole intervals to the first occurrence, so a short month does not shift later months. */
+export function getNextOccurrence(
+  { fireAt, repeat }: Pick<Reminder, 'fireAt' | 'repeat'>,
+  after: IsoInstant,
+): IsoInstant | null {
+  if (fireAt > after) return fireAt;
+  if (repeat === 'NONE') return null;
+
+  const unit = REPEAT_UNITS[repeat];
+  const firstOccurrence = dayjs(fireAt);
+  let intervalCount = dayjs(after).diff(firstOccurrence, unit);
+  while (!firstOccurrence.add(intervalCount, unit).isAfter(after)) intervalCount += 1;
+  return firstOccurrence.add(intervalCount, unit).toISOString();
+}
+
+/** Returns the earlier of the next occurrence and the end of a running snooze. */
+export function getNextFireTime(reminder: Reminder, after: IsoInstant): IsoInstant | null {
+  const { snoozedUntil } = reminder;
+  const occurrence = getNextOccurrence(reminder, after);
+  if (snoozedUntil === null || snoozedUntil <= after) return occurrence;
+  return occurrence !== null && occurrence < snoozedUntil ? occurrence : snoozedUntil;
+}
