@@ -1,0 +1,17 @@
+import { exportHistory } from '../services/sheet-exports/export-history';
+import { exportPartyList, exportPartyTemplate } from '../services/sheet-exports/export-party-list';
+import { useServiceMutation, type ServiceMutation } from './use-service-mutation';
+
+const EXPORT_OPTIONS = { isLongRunning: true, errorMessage: 'Could not export, try again' };
+
+export function useExportHistory(): ServiceMutation<void> {
+  return useServiceMutation(exportHistory, EXPORT_OPTIONS);
+}
+
+export function useExportPartyList(): ServiceMutation<void> {
+  return useServiceMutation(exportPartyList, EXPORT_OPTIONS);
+}
+
+export function useExportPartyTemplate(): ServiceMutation<void> {
+  return useServiceMutation(exportPartyTemplate, EXPORT_OPTIONS);
+}
