@@ -1,8 +1,8 @@
 import { registerApp } from '../src/register-app';
 import { createServiceContext } from '../src/services/service-context';
 import { browserFileDialogs } from './fakes/browser-file-dialogs';
-import { FakeDateTimePicker } from './fakes/fake-date-time-picker';
 import { createFakeServiceDependencies } from './fakes/fake-service-dependencies';
+import { fakeUiDependencies } from './fakes/fake-ui-dependencies';
 import { SCENARIO_NOW, type Scenario } from './sample-data/scenario';
 
 const DEFAULT_SCENARIO_NAME = 'practice';
@@ -20,7 +20,7 @@ async function startPreview(): Promise<void> {
 
   // Playwright controls the fakes through `window.fakes`.
   Object.assign(window, { fakes: dependencies });
-  registerApp({ ...dependencies, DateTimePicker: FakeDateTimePicker });
+  registerApp({ ...dependencies, ...fakeUiDependencies });
 }
 
 void startPreview();

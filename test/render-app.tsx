@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { FakeDateTimePicker } from '../dev/fakes/fake-date-time-picker';
+import { fakeUiDependencies } from '../dev/fakes/fake-ui-dependencies';
 import { DependenciesContext } from '../src/query-hooks/app-context';
 
 const FLUSH_STEP_COUNT = 5;
@@ -26,7 +26,7 @@ export async function renderApp(context, initialUrl = '/') {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
-  const dependencies = { ...context, DateTimePicker: FakeDateTimePicker };
+  const dependencies = { ...context, ...fakeUiDependencies };
   const app = await renderRouter('src/app', {
     initialUrl,
     wrapper: ({ children }) => (

@@ -21,7 +21,8 @@ async function downloadFile({ name, mimeType, content }: OutputFile): Promise<vo
 }
 
 /** The browser's file chooser and download replace the document picker and the share sheet. */
-export const browserFileDialogs: Pick<FileStore, 'pickFile' | 'shareFile'> = {
+export const browserFileDialogs: Pick<FileStore, 'pickFile' | 'shareFile' | 'saveFile'> = {
   pickFile,
   shareFile: downloadFile,
+  saveFile: (file) => downloadFile(file).then(() => true),
 };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,11 +13,14 @@ export function Screen({ children }: { children?: ReactNode }): ReactNode {
   return <View style={[styles.screen, padding, { backgroundColor }]}>{children}</View>;
 }
 
+type ScrollContentProps = { children: ReactNode; ref?: Ref<ComponentRef<typeof ScrollView>> };
+
 /** A scrolling column with the screen margins and a gap between its children. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactNode {
+export function ScrollContent({ children, ref }: ScrollContentProps): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
     >

@@ -10,6 +10,7 @@ type SheetActionsProps = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   isLoading?: boolean;
   onConfirm: () => void;
   onDismiss: () => void;
@@ -19,6 +20,7 @@ export function SheetActions({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isConfirmDisabled,
   isLoading,
   onConfirm,
   onDismiss,
@@ -29,6 +31,7 @@ export function SheetActions({
       <Button
         variant={isDestructive ? 'destructive' : 'filled'}
         label={confirmLabel}
+        isDisabled={isConfirmDisabled}
         isLoading={isLoading}
         onPress={onConfirm}
         style={styles.confirmButton}
