@@ -7,7 +7,7 @@ import { radii, toneColorNames } from '../../theme/tokens';
 import { Icon, type IconName } from '../display/icon';
 import { TASK_STATUS_TONES } from './task-status-chip';
 
-const STATUS_ICONS: Record<TaskDisplayStatus, IconName | null> = {
+export const TASK_STATUS_ICONS: Record<TaskDisplayStatus, IconName | null> = {
   PENDING: null,
   DUE_TODAY: 'circle-medium',
   OVERDUE: 'exclamation-thick',
@@ -21,7 +21,7 @@ type Props = { status: TaskDisplayStatus; style: StyleProp<ViewStyle> };
 export function TaskStatusCell({ status, style }: Props): ReactNode {
   const { foreground, container } = toneColorNames[TASK_STATUS_TONES[status]];
   const backgroundColor = useColors()[container];
-  const icon = STATUS_ICONS[status];
+  const icon = TASK_STATUS_ICONS[status];
   return (
     <View style={[styles.cell, { backgroundColor }, style]}>
       {icon && <Icon name={icon} color={foreground} size={15} />}
