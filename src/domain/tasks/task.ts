@@ -23,6 +23,11 @@ export const WORKFLOW_STATUS_LABELS: Record<WorkflowStatus, string> = {
   READY: 'Ready',
 };
 
+export const WORKFLOW_STATUS_OPTIONS = WORKFLOW_STATUSES.map((value) => ({
+  value,
+  label: WORKFLOW_STATUS_LABELS[value],
+}));
+
 export type TaskId = number;
 
 /** Identifies a task among the tasks of one party. */
