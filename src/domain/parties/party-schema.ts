@@ -34,7 +34,7 @@ const convertMobileNumber: Joi.CustomValidator<string> = (input, helpers) =>
   helpers.message({ custom: 'Mobile number needs 10 digits, starting with 6, 7, 8 or 9' });
 
 /** Blank text converts to `null`. */
-const optionalTextSchema = Joi.string().trim().empty('').allow(null).default(null);
+export const optionalTextSchema = Joi.string().trim().empty('').allow(null).default(null);
 
 /** Validates and normalizes user input. Its messages are shown to users. */
 export const partyValuesSchema = Joi.object<PartyValues, true>({
