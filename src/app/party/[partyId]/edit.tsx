@@ -1,0 +1,1 @@
+export { EditPartyScreen as default } from '../../../screens/party-form/edit-party-screen';

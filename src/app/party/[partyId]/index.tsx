@@ -1,0 +1,1 @@
+export { PartyProfileScreen as default } from '../../../screens/party-profile/party-profile-screen';

@@ -1,0 +1,1 @@
+export { NewPartyScreen as default } from '../../screens/party-form/new-party-screen';

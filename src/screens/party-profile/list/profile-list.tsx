@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SegmentedControl } from '../../../components/inputs/segmented-control';
+import { CardSegment } from '../../../components/layout/card';
+import type { Party } from '../../../domain/parties/party';
+import { groupPartyTasks } from '../../../domain/parties/party-tasks';
+import type { Task, TaskId } from '../../../domain/tasks/task';
+import { useReminders } from '../../../query-hooks/reminders';
+import { useCompleteTasks } from '../../../query-hooks/task-edits';
+import { useToday } from '../../../query-hooks/today';
+import { spacing } from '../../../theme/tokens';
+import { EmptySection } from './empty-section';
+import {
+  getItemKey,
+  listPendingItems,
+  type ProfileItem,
+  type ProfileSection,
+} from './profile-items';
+import { ProfileRow } from './profile-row';
+
+/** Keeps the notes field, which is in the list's header, above the keyboard. */
+function renderScrollView(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView {...props} bottomOffset={2 * spacing.xxl} />;
+}
+
+type Props = { party: Party; tasks: Task[]; header: ReactNode; footer: ReactNode };
+
+/** The profile's scrolling content: `header`, the rows of the selected section, then `footer`. */
+export function ProfileList({ party, tasks, header, footer }: Props): ReactNode {
+  const today = useToday();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const reminders = useReminders({ partyId: party.id }) ?? [];
+  const [section, setSection] = useState<ProfileSection>('PENDING');
+  const [isLaterExpanded, setIsLaterExpanded] = useState(false);
+  const { mutate: completeTasks } = useCompleteTasks();
+  const completeTask = useCallback((taskId: TaskId) => completeTasks([taskId]), [completeTasks]);
+
+  const taskGroups = groupPartyTasks(tasks, today);
+  const itemsBySection: Record<ProfileSection, ProfileItem[]> = {
+    PENDING: listPendingItems(taskGroups, isLaterExpanded),
+    DONE: taskGroups.closedTasks.map((task) => ({ kind: 'CLOSED_TASK', task })),
+    REMINDERS: reminders.map((reminder) => ({ kind: 'REMINDER', reminder })),
+  };
+  const items = itemsBySection[section];
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={(item) => item.kind}
+      renderItem={({ item, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+          <ProfileRow
+            item={item}
+            today={today}
+            onComplete={completeTask}
+            onToggleLater={() => setIsLaterExpanded(!isLaterExpanded)}
+          />
+        </CardSegment>
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <SegmentedControl<ProfileSection>
+            label="Section to show"
+            options={[
+              { value: 'PENDING', label: `Pending ${taskGroups.dueTasks.length}` },
+              { value: 'DONE', label: `Done ${taskGroups.closedTasks.length}` },
+              { value: 'REMINDERS', label: `Reminders ${reminders.length}` },
+            ]}
+            value={section}
+            onChange={setSection}
+          />
+        </View>
+      }
+      ListEmptyComponent={<EmptySection party={party} section={section} />}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      renderScrollComponent={renderScrollView}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
+});
