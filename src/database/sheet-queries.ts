@@ -2,6 +2,7 @@ import { desc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { Party } from '../domain/parties/party';
+import type { PartyIdentity } from '../domain/party-sheets/import-preview';
 import type { Task } from '../domain/tasks/task';
 import type { Database } from './database';
 import { parties, tasks } from './schema';
@@ -21,6 +22,10 @@ const FILING_RECORD_FIELDS = [
 
 export type FilingRecord = Pick<Task, (typeof FILING_RECORD_FIELDS)[number]> &
   Pick<Party, 'name' | 'gstin'>;
+
+export function selectPartyIdentities(database: Database): PartyIdentity[] {
+  return database.select({ name: parties.name, gstin: parties.gstin }).from(parties).all();
+}
 
 export function selectPartiesByName(database: Database): Party[] {
   return database.select().from(parties).orderBy(partyNameOrder).all();

@@ -1,0 +1,36 @@
+import { parseMobileNumber } from '../../parties/mobile-number';
+import { normalizeCharacters } from '../cell-text';
+
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,](\d+))?e\+?(\d+)$/i;
+/** Text between two numbers, or the space after a complete one. */
+const NUMBER_SEPARATOR_PATTERN = /[^\d+ ().\-‐–]+|(?<=\d{5} ?\d{5}) /;
+
+/** Matches `9.87654E+09`, which a spreadsheet writes in place of the last digits of a number. */
+export function hasLostDigits(cell: string): boolean {
+  const [, fractionDigits = '', exponent = '0'] = SCIENTIFIC_NOTATION_PATTERN.exec(cell) ?? [];
+  return fractionDigits.length < Number(exponent);
+}
+
+/** Undoes a spreadsheet's number format: an exponent, `.00` or grouping commas. */
+function removeNumberFormat(text: string): string {
+  return SCIENTIFIC_NOTATION_PATTERN.test(text)
+    ? String(Number(text.replace(',', '.')))
+    : text.replace(/[.,]00?$/, '').replace(/,/g, '');
+}
+
+/** Lists the valid mobile numbers in `cell`, each as 10 digits. */
+export function listMobileNumbers(cell: string): string[] {
+  if (hasLostDigits(cell)) return [];
+  const text = normalizeCharacters(cell);
+  const singleNumber = parseMobileNumber(removeNumberFormat(text));
+  if (singleNumber) return [singleNumber];
+  return text.split(NUMBER_SEPARATOR_PATTERN).flatMap((part) => parseMobileNumber(part) ?? []);
+}
+
+/** Lists the unvalidated email addresses in `cell`. */
+export function listEmails(cell: string): string[] {
+  return cell
+    .split(/mailto:|[,;<>\n]|(?<=@\S+\.\w+)[\s/]+/)
+    .map((part) => part.trim())
+    .filter((part) => /@.+\../.test(part));
+}

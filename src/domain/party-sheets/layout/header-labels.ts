@@ -1,0 +1,87 @@
+import { splitWords } from '../cell-text';
+import type { SheetField } from '../sheet-fields';
+
+type LabelRule = {
+  field: SheetField;
+  /** Matches the result of `toLabelKey`. */
+  pattern: RegExp;
+  /** Sheets also use the label for other data, so the column's values must confirm the field. */
+  isAmbiguous?: boolean;
+};
+
+/** A lower `rank` is the better label for `field`. */
+export type LabelMatch = Omit<LabelRule, 'pattern'> & { rank: number };
+
+// prettier-ignore
+const LABEL_RULES: LabelRule[] = [
+  { field: 'name', pattern: /^(trade|trading|display|firm|business|shop)(legal)?name|^(फर्म|दुकान|व्यापार)नाम$/ },
+  { field: 'name', pattern: /^(gst)?(party|client|customer|vendor|supplier|dealer|assessee|taxpayer|ledger|entity|firm|business|company)+name$(?<!^companyname)/ },
+  { field: 'name', pattern: /^name(party|client|customer|vendor|supplier|dealer|assessee|taxpayer|ledger|entity|firm|business|company|shop|concern)+$/ },
+  { field: 'name', pattern: /^(company|organi[sz]ation)name$/ },
+  { field: 'name', pattern: /^(party)?(names?|naam)$|^(पार्टी|ग्राहक|व्यापारी|क्लाइंट|कंपनी)?नाम$/ },
+  { field: 'name', pattern: /^(party|parties|clients?|customers?|vendors?|suppliers?|assessee|particulars|ledger|पार्टी|ग्राहक)$/ },
+  { field: 'name', pattern: /^(legal|registered)(trade|business)?name/ },
+  { field: 'name', pattern: /^(firm|company|dealer|taxpayer|accountname)$/ },
+  { field: 'gstin', pattern: /^(party|client|customer)?(gstin|gstn|gsttin|gstidentification)(uin|gstin)?$/ },
+  { field: 'gstin', pattern: /^(party|client|customer)?gst(in)?(reg|regn|registration)?(no|num|number|id)$|^जीएसटी(आईएन|एन|नंबर|नं|संख्या)$/ },
+  { field: 'gstin', pattern: /gstin|^(gst|जीएसटी)$/, isAmbiguous: true },
+  { field: 'dealerType', pattern: /^(gst)?(dealer|registration|regn?|taxpayer)(type|category)|^type(dealer|registration|taxpayer)|^(डीलर|पंजीकरण|करदाता|व्यापारी)प्रकार$/ },
+  { field: 'dealerType', pattern: /^gst(treatment|category|scheme)$|^(regular(or)?)?composition(dealer|scheme)?$/ },
+  { field: 'filingFrequency', pattern: /^(gst|gstr1|gstr3b)?(return)?(filing)?(frequency|freq|periodicity)|^(monthly(or)?)?quarterly$|^qrmp|आवृत्ति$/ },
+  { field: 'dealerType', pattern: /(type|category|scheme|registration|प्रकार|श्रेणी|योजना)$/, isAmbiguous: true },
+  { field: 'filingFrequency', pattern: /^(gst|return|filing|period|cycle|mq|अवधि)+$/, isAmbiguous: true },
+  { field: 'state', pattern: /^(gst|billing)?state(ut|name|code)*$|^राज्य(नाम|कोड)?$/ },
+  { field: 'state', pattern: /^place(supply|contact)/, isAmbiguous: true },
+  { field: 'mobileNumber', pattern: /^(party|client|registered|contact)?(mobile|mob|mo|cell|whatsapp)+(phone)?(no|num|number)?1?$|^मोबाइल/ },
+  { field: 'mobileNumber', pattern: /^(phone|ph)(no|number)?$|^contact(no|number)$|^फोन/ },
+  { field: 'mobileNumber', pattern: /^(contact|telephone|tel|संपर्क)$/, isAmbiguous: true },
+  { field: 'email', pattern: /^(party|client|registered|contact)?e?mail(id|address)?1?$|^ईमेल/ },
+  { field: 'notes', pattern: /^(notes?|remarks?|comments?|टिप्पणी|नोट|नोट्स)+$/ },
+  { field: 'active', pattern: /^(is)?active(inactive|status)?$|^सक्रिय$/ },
+  { field: 'active', pattern: /^(party|client|gst|gstin|registration)?status$|^स्थिति$/, isAmbiguous: true },
+];
+
+const FILLER_WORDS = ['of', 'the', 's', 'का', 'की', 'के'];
+const CREDENTIAL_PATTERN =
+  /\b(pass(word|wd|code)?s?|pwd?|psw|user(name|id)?|log ?in|credentials?|otp|pin|secret)\b|^((gst|portal) )?id$|पासवर्ड|यूजर|लॉगिन/;
+/** Columns whose values can look like a field's: a city like a state, a fee cycle like a frequency. */
+const UNRELATED_PATTERN =
+  /\b(address|city|district|country|pan|tan|aadhaa?r|bank|account|a c|ifsc|fees?|billing|payment|amount|turnover|tds|itr|dsc|date|group|staff|assigned|(s|sr|sl|serial) no)\b|पता|शहर/;
+
+function splitLabel(label: string): string[] {
+  return splitWords(label.replace(/([a-z])([A-Z])/g, '$1 $2'));
+}
+
+/** Converts "Name of the Party (required)" to "nameparty". */
+function toLabelKey(label: string): string {
+  return splitLabel(label.replace(/\([^()]*\)/g, ' '))
+    .filter((word) => !FILLER_WORDS.includes(word))
+    .join('');
+}
+
+export function isCredentialLabel(label: string): boolean {
+  return CREDENTIAL_PATTERN.test(splitLabel(label).join(' '));
+}
+
+/** Whether `label` names data that the app does not import. */
+export function isUnrelatedLabel(label: string): boolean {
+  return isCredentialLabel(label) || UNRELATED_PATTERN.test(splitLabel(label).join(' '));
+}
+
+/** Lists the fields that `label` can name, best first. */
+export function listLabelMatches(label: string): LabelMatch[] {
+  if (label === '' || isCredentialLabel(label)) return [];
+  const key = toLabelKey(label);
+  return LABEL_RULES.flatMap(({ pattern, ...match }, rank) =>
+    pattern.test(key) ? [{ ...match, rank }] : [],
+  );
+}
+
+/** Counts the distinct fields that `labels` name. */
+export function countLabelledFields(labels: string[]): number {
+  return new Set(labels.flatMap((label) => listLabelMatches(label)[0]?.field ?? [])).size;
+}
+
+export function isKnownLabel(label: string): boolean {
+  return listLabelMatches(label).length > 0 || isUnrelatedLabel(label);
+}
