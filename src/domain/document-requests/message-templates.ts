@@ -1,9 +1,12 @@
+import { omitBy, without } from 'es-toolkit';
 import Joi from 'joi';
 
+import type { IsoDate } from '../calendar/dates';
 import { formatDate, formatPeriod } from '../formatting/date-formats';
 import { formatNumber } from '../formatting/text-formats';
 import { RETURN_TYPE_LABELS } from '../returns/return-types';
-import type { MessageLanguage, Settings } from '../settings';
+import { MESSAGE_LANGUAGES, type MessageLanguage, type Settings } from '../settings';
+import { listExpectedTasks, type FilingCalendar } from '../tasks/expected-tasks';
 import type { ReturnKey, Task } from '../tasks/task';
 
 export const PARTY_PLACEHOLDER = '{party}';
@@ -39,6 +42,12 @@ const EMAIL_SUBJECTS: Record<MessageLanguage, string> = {
 
 const DUE_DATE_PREFIXES: Record<MessageLanguage, string> = { ENGLISH: 'due', HINDI: 'अंतिम तिथि' };
 
+/** The input of the template form. */
+export type TemplateValues = {
+  language: MessageLanguage;
+  templates: Record<MessageLanguage, string>;
+};
+
 export type Message = { subject: string; body: string };
 
 type ListedTask = ReturnKey & Pick<Task, 'dueDate'>;
@@ -54,6 +63,15 @@ export function getMessageTemplates(
   settings: Pick<Settings, 'messageTemplates'>,
 ): Record<MessageLanguage, string> {
   return { ...DEFAULT_MESSAGE_TEMPLATES, ...settings.messageTemplates };
+}
+
+export function omitDefaultTemplates(
+  templates: TemplateValues['templates'],
+): Settings['messageTemplates'] {
+  return omitBy(
+    templates,
+    (template, language) => template === DEFAULT_MESSAGE_TEMPLATES[language],
+  );
 }
 
 /** Phone keyboards add capitals and spaces, so `{ Party }` is equivalent to `{party}`. */
@@ -79,19 +97,46 @@ export function buildMessage({ template, language, partyName, tasks }: MessageIn
   return { subject: EMAIL_SUBJECTS[language], body };
 }
 
-/** Returns the first text in braces that `buildMessage` leaves unchanged. */
-export function findUnknownPlaceholder(template: string): string | undefined {
-  const knownPlaceholders = [PARTY_PLACEHOLDER, RETURNS_PLACEHOLDER];
-  return template
-    .match(PLACEHOLDER_PATTERN)
-    ?.find((placeholder) => !knownPlaceholders.includes(normalizePlaceholder(placeholder)));
+/** Fills `template` with the next two returns of a monthly Regular dealer. */
+export function buildExampleMessage(
+  template: string,
+  language: MessageLanguage,
+  today: IsoDate,
+): Message {
+  const calendar: FilingCalendar = {
+    filingProfiles: [{ dealerType: 'REGULAR', filingFrequency: 'MONTHLY', startMonth: null }],
+    trackingStartDate: today,
+    stateCode: null,
+    optionalReturns: [],
+    extensions: [],
+  };
+  const tasks = listExpectedTasks(calendar, today).slice(0, 2);
+  return buildMessage({ template, language, partyName: 'Example Traders', tasks });
 }
 
-/** Its messages are shown to users. */
-export const messageTemplateSchema = Joi.string()
+/** Returns a message for the user about an unknown or missing placeholder. It does not block saving. */
+export function findTemplateWarning(template: string): string | undefined {
+  const placeholders = (template.match(PLACEHOLDER_PATTERN) ?? []).map(normalizePlaceholder);
+  const [unknownPlaceholder] = without(placeholders, PARTY_PLACEHOLDER, RETURNS_PLACEHOLDER);
+  if (unknownPlaceholder !== undefined) {
+    return `${unknownPlaceholder} is sent as typed. Only ${PARTY_PLACEHOLDER} and ${RETURNS_PLACEHOLDER} are filled in.`;
+  }
+  if (!placeholders.includes(RETURNS_PLACEHOLDER)) {
+    return `Without ${RETURNS_PLACEHOLDER}, the message lists no returns or due dates.`;
+  }
+  return undefined;
+}
+
+const templateSchema = Joi.string()
   .trim()
   .max(MAX_TEMPLATE_LENGTH)
   .messages({
     'string.empty': 'Write a message, or restore the default',
     'string.max': `Message is longer than ${formatNumber(MAX_TEMPLATE_LENGTH)} characters`,
   });
+
+/** Validates and normalizes user input. Its messages are shown to users. */
+export const templateValuesSchema = Joi.object<TemplateValues, true>({
+  language: Joi.string().valid(...MESSAGE_LANGUAGES),
+  templates: Joi.object({ ENGLISH: templateSchema, HINDI: templateSchema }),
+});

@@ -1,9 +1,9 @@
 import { sortBy } from 'es-toolkit';
 
-import { addMonths } from '../calendar/dates';
+import { addMonths, type IsoDate } from '../calendar/dates';
 import { getPeriod, parsePeriodLabel, type Period } from '../calendar/periods';
 import { formatShortPeriod } from '../formatting/date-formats';
-import type { ReturnKey } from '../tasks/task';
+import { getPendingCutoffDate, type ReturnKey, type Task } from '../tasks/task';
 import { RETURN_TYPE_LABELS, type GstReturnType } from './return-types';
 
 /** Tests the period of a prerequisite against the period of the return that depends on it. */
@@ -63,12 +63,24 @@ export function findBlockingTask<Key extends ReturnKey>(
   return findFirstToFile(pendingPartyTasks.filter((other) => isPrerequisite(other, task)));
 }
 
-/** Returns the earliest of `pendingPartyTasks` that the portal accepts only after `task`. */
-export function findBlockedTask<Key extends ReturnKey>(
-  task: ReturnKey,
-  pendingPartyTasks: Key[],
-): Key | undefined {
-  return findFirstToFile(pendingPartyTasks.filter((other) => isPrerequisite(task, other)));
+type SequenceHints = { blockingTask: Task | undefined; blockedTask: Task | undefined };
+
+/**
+ * Finds the pending task that must be filed before `task` and the one that waits for it. Every
+ * future return depends on another, so a pair counts only when its prerequisite is overdue or its
+ * dependent is due by the end of this month.
+ */
+export function findSequenceHints(task: Task, partyTasks: Task[], today: IsoDate): SequenceHints {
+  const pendingTasks = partyTasks.filter(({ status }) => status === 'PENDING');
+  const cutoffDate = getPendingCutoffDate(today);
+  const isBlocking = (prerequisite: Task, dependent: Task): boolean =>
+    isPrerequisite(prerequisite, dependent) &&
+    (prerequisite.dueDate < today || dependent.dueDate <= cutoffDate);
+
+  return {
+    blockingTask: findFirstToFile(pendingTasks.filter((other) => isBlocking(other, task))),
+    blockedTask: findFirstToFile(pendingTasks.filter((other) => isBlocking(task, other))),
+  };
 }
 
 /** "File GSTR-1 for Dec first" */

@@ -3,22 +3,23 @@ import { sumBy } from 'es-toolkit';
 import { countDaysBetween, type IsoDate } from '../calendar/dates';
 import { formatCount, formatRupees } from '../formatting/text-formats';
 import type { TurnoverBand } from '../parties/party';
-import { resolveDueDate, type Task } from '../tasks/task';
+import type { Task } from '../tasks/task';
+import { getOfficialDueDate } from './extensions';
 import type { GstReturnType } from './return-types';
 
 /** In rupees. The bounds differ only when the amount depends on an unknown turnover band. */
-export type AmountRange = { minimum: number; maximum: number };
+type AmountRange = { minimum: number; maximum: number };
 
 /** CGST plus SGST, in rupees. */
-export type LateFeeRate = { dailyFee: number; limit: number | 'BY_TURNOVER' };
+type LateFeeRate = { dailyFee: number; limit: number | 'BY_TURNOVER' };
 
-export type LateFeeRule = {
+type LateFeeRule = {
   returnTypes: GstReturnType[];
   standardRate: LateFeeRate;
   nilRate: LateFeeRate;
 };
 
-export type LateFeeEstimate = {
+type LateFeeEstimate = {
   daysLate: number;
   dailyFee: number;
   limit: AmountRange;
@@ -59,7 +60,7 @@ export const INTEREST_RETURN_TYPES: GstReturnType[] = ['GSTR3B', 'CMP08', 'PMT06
 
 /** An edited date can postpone the last date without a fee, but cannot advance it. */
 function getLastOnTimeDate(task: TaskDates): IsoDate {
-  const officialDueDate = resolveDueDate({ ...task, editedDueDate: null });
+  const officialDueDate = getOfficialDueDate(task);
   return task.dueDate > officialDueDate ? task.dueDate : officialDueDate;
 }
 
@@ -71,7 +72,11 @@ export function countDaysLate(task: TaskDates, today: IsoDate): number {
   return countDaysBetween(lastOnTimeDate, endDate);
 }
 
-export function getFeeLimit(rate: LateFeeRate, turnoverBand: TurnoverBand | null): AmountRange {
+export function findLateFeeRule(returnType: GstReturnType): LateFeeRule | undefined {
+  return LATE_FEE_RULES.find(({ returnTypes }) => returnTypes.includes(returnType));
+}
+
+function getFeeLimit(rate: LateFeeRate, turnoverBand: TurnoverBand | null): AmountRange {
   if (rate.limit !== 'BY_TURNOVER') return { minimum: rate.limit, maximum: rate.limit };
   return {
     minimum: FEE_LIMITS_BY_TURNOVER[turnoverBand ?? 'UP_TO_1_5_CRORE'],
@@ -85,7 +90,7 @@ export function estimateLateFee(
   turnoverBand: TurnoverBand | null,
   today: IsoDate,
 ): LateFeeEstimate | null {
-  const rule = LATE_FEE_RULES.find(({ returnTypes }) => returnTypes.includes(task.returnType));
+  const rule = findLateFeeRule(task.returnType);
   const daysLate = countDaysLate(task, today);
   if (!rule || daysLate === 0) return null;
 
@@ -113,7 +118,7 @@ export function formatAmountRange({ minimum, maximum }: AmountRange): string {
 }
 
 /** "up to ₹2,000" or "capped at ₹2,000 to ₹10,000 by turnover" */
-export function formatFeeLimit(limit: AmountRange): string {
+function formatFeeLimit(limit: AmountRange): string {
   if (limit.minimum === limit.maximum) return `up to ${formatRupees(limit.maximum)}`;
   return `capped at ${formatAmountRange(limit)} by turnover`;
 }
@@ -122,4 +127,10 @@ export function formatFeeLimit(limit: AmountRange): string {
 export function formatFeeCalculation({ daysLate, dailyFee, limit }: LateFeeEstimate): string {
   if (dailyFee === 0) return 'A nil return carries no late fee';
   return `${formatCount(daysLate, 'day')} × ${formatRupees(dailyFee)}, ${formatFeeLimit(limit)}`;
+}
+
+/** "₹20 a day, up to ₹500" */
+export function formatFeeRate(rate: LateFeeRate): string {
+  if (rate.dailyFee === 0) return 'no fee';
+  return `${formatRupees(rate.dailyFee)} a day, ${formatFeeLimit(getFeeLimit(rate, null))}`;
 }
