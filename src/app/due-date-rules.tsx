@@ -1,0 +1,1 @@
+export { DueDateRulesScreen as default } from '../screens/due-date-rules/due-date-rules-screen';

@@ -1,0 +1,1 @@
+export { EditExtensionScreen as default } from '../../screens/extensions/edit-extension-screen';

@@ -1,0 +1,1 @@
+export { NewExtensionScreen as default } from '../../screens/extensions/new-extension-screen';

@@ -1,0 +1,1 @@
+export { MessageTemplateScreen as default } from '../screens/document-requests/message-template-screen';

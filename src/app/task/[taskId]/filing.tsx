@@ -1,0 +1,1 @@
+export { FilingDetailsScreen as default } from '../../../screens/filing-details/filing-details-screen';

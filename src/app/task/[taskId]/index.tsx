@@ -1,0 +1,1 @@
+export { TaskDetailScreen as default } from '../../../screens/task-detail/task-detail-screen';

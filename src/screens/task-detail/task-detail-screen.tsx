@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Screen, ScrollContent } from '../../components/layout/screen';
+import { StackHeader } from '../../components/navigation/headers';
+import { useTaskDetail } from '../../query-hooks/task-detail';
+import { useToday } from '../../query-hooks/today';
+import { ClosedTaskRecord } from './closed-task-record';
+import { InterestNote } from './interest-note';
+import { LateFeeCard } from './late-fee-card';
+import { MissingTaskScreen } from './missing-task-screen';
+import { PendingTaskActions } from './pending-task-actions';
+import { PendingTaskNotices } from './pending-task-notices';
+import { TaskActionBar } from './task-action-bar';
+import { TaskHeading } from './task-heading';
+import { TaskMenu } from './task-menu';
+import { TaskReminders } from './task-reminders';
+import { TaskSummaryCard } from './task-summary-card';
+
+export function TaskDetailScreen(): ReactNode {
+  const { taskId } = useLocalSearchParams<{ taskId: string }>();
+  const detail = useTaskDetail(Number(taskId));
+  const today = useToday();
+  if (detail === undefined) return <Screen />;
+  if (detail === null) return <MissingTaskScreen />;
+
+  const { task, party } = detail;
+  const isPending = task.status === 'PENDING';
+  return (
+    <Screen>
+      <StackHeader>{!task.isPruned && <TaskMenu task={task} />}</StackHeader>
+      <ScrollContent>
+        <TaskHeading task={task} today={today} />
+        <TaskSummaryCard detail={detail} today={today} />
+        {isPending ? (
+          <PendingTaskNotices detail={detail} today={today} />
+        ) : (
+          <ClosedTaskRecord task={task} />
+        )}
+        <LateFeeCard task={task} party={party} today={today} />
+        <InterestNote task={task} today={today} />
+        {isPending && <PendingTaskActions task={task} party={party} today={today} />}
+        <TaskReminders taskId={task.id} />
+      </ScrollContent>
+      {!task.isPruned && <TaskActionBar task={task} />}
+    </Screen>
+  );
+}
