@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmSheet } from '../overlays/confirm-sheet';
+import { DiscardSheet } from '../overlays/discard-sheet';
 
 type DiscardGuard = {
   /** Render this in the form's screen. */
@@ -24,12 +24,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   }
 
   const discardPrompt = blockedNavigation && (
-    <ConfirmSheet
-      title="Discard changes?"
-      message="What you entered here has not been saved."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
-      isDestructive
+    <DiscardSheet
       onConfirm={() => leaveWithoutPrompt(blockedNavigation.repeat)}
       onDismiss={() => setBlockedNavigation(null)}
     />

@@ -59,7 +59,7 @@ function SheetOverlay({
     onUpdate: ({ translationY }) => offset.set(Math.max(0, translationY)),
     onDeactivate: ({ translationY }) => {
       if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onDismiss);
-      else offset.set(withTiming(0, SLIDE_ANIMATION));
+      offset.set(withTiming(0, SLIDE_ANIMATION));
     },
   });
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
 import { countDaysBetween, type IsoDate, type IsoInstant, type IsoMonth } from '../calendar/dates';
-import { parsePeriodLabel, type PeriodLabel } from '../calendar/periods';
+import { getFinancialYear, parsePeriodLabel, type PeriodLabel } from '../calendar/periods';
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -69,4 +69,9 @@ export function formatShortPeriod(label: PeriodLabel): string {
     case 'FINANCIAL_YEAR':
       return `FY ${dayjs(startMonth).format('YYYY')}-${dayjs(endMonth).format('YY')}`;
   }
+}
+
+/** "FY 2027-28" */
+export function formatFinancialYear(startYear: number): string {
+  return formatPeriod(getFinancialYear(startYear).label);
 }
