@@ -60,8 +60,9 @@ function findAndroidIntent(page: SystemSettingsPage, vendor: AndroidVendor | nul
 }
 
 async function getPermission(): Promise<NotificationPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'GRANTED';
+  const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // On Android, `granted` ignores the app's main notification switch, which `status` reflects.
+  if (granted) return status === Notifications.PermissionStatus.DENIED ? 'DENIED' : 'GRANTED';
   return canAskAgain ? 'REQUESTABLE' : 'DENIED';
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 
-import type { LinkedReminder, Reminder, ReminderFilter } from '../domain/reminders/reminder';
+import type { LinkedReminder, Reminder, ReminderLink } from '../domain/reminders/reminder';
 import type { Database } from './database';
 import { parties, reminders, tasks } from './schema';
 
@@ -10,7 +10,7 @@ export function selectReminder(database: Database, reminderId: string): Reminder
 
 export function selectLinkedReminders(
   database: Database,
-  { partyId, taskId }: ReminderFilter = {},
+  { partyId, taskId }: ReminderLink = {},
 ): LinkedReminder[] {
   const { returnType, periodLabel, dueDate, status } = getTableColumns(tasks);
   return database

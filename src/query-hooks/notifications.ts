@@ -1,17 +1,15 @@
 import { showToast } from '../components/overlays/toast';
-import type {
-  NotificationChannel,
-  NotificationRequest,
-} from '../domain/notifications/notification';
+import type { NotificationChannel } from '../domain/notifications/notification';
 import {
   isChannelBlocked,
   type NotificationStatus,
 } from '../domain/notifications/notification-status';
 import type { NotificationSettings, SystemSettingsPage } from '../ports/notification-settings';
 import {
-  listUpcomingRequests,
+  getNotificationSchedule,
   scheduleTestNotification,
   TEST_NOTIFICATION_DELAY_SECONDS,
+  type NotificationSchedule,
 } from '../services/notifications/notification-diagnostics';
 import { NOTIFICATIONS_QUERY_KEY, useReconcileNotifications } from './notification-reconciliation';
 import { useServiceMutation, type ServiceMutation } from './use-service-mutation';
@@ -33,8 +31,8 @@ export function useIsChannelBlocked(channel: NotificationChannel): boolean {
   return status !== undefined && isChannelBlocked(status, channel);
 }
 
-export function useUpcomingRequests(): NotificationRequest[] | undefined {
-  return useServiceQuery([...NOTIFICATIONS_QUERY_KEY, 'requests'], listUpcomingRequests);
+export function useNotificationSchedule(): NotificationSchedule | undefined {
+  return useServiceQuery([...NOTIFICATIONS_QUERY_KEY, 'schedule'], getNotificationSchedule);
 }
 
 /** Reschedules every request afterwards, because Android fixes exactness at scheduling time. */

@@ -1,11 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import { useEffect } from 'react';
+import { pick } from 'es-toolkit';
+import { useEffect, useState } from 'react';
 
 import { showToast } from '../components/overlays/toast';
 import { toIsoDate, type IsoInstant } from '../domain/calendar/dates';
-import type { ListedReminder, Reminder, ReminderFilter } from '../domain/reminders/reminder';
+import type { ListedReminder, ReminderLink, ReminderValues } from '../domain/reminders/reminder';
 import {
+  buildReminderDraft,
   deleteReminder,
   findReminder,
   listReminders,
@@ -17,11 +19,7 @@ import {
 } from '../services/reminders';
 import { useAppContext } from './app-context';
 import { useToday } from './today';
-import {
-  useServiceMutation,
-  type MutationOptions,
-  type ServiceMutation,
-} from './use-service-mutation';
+import { useServiceMutation, type ServiceMutation } from './use-service-mutation';
 import { useServiceQuery } from './use-service-query';
 
 /** Refetches the lists when `fireAt` passes, if that is today. Midnight refetches every query. */
@@ -40,7 +38,7 @@ function useRefetchAt(fireAt: IsoInstant | null): void {
   }, [clock, fireAt, queryClient, today]);
 }
 
-export function useReminders(filter: ReminderFilter = {}): ListedReminder[] | undefined {
+export function useReminders(filter: ReminderLink = {}): ListedReminder[] | undefined {
   const reminders = useServiceQuery(['reminders', filter], (context) =>
     listReminders(context, filter),
   );
@@ -48,15 +46,27 @@ export function useReminders(filter: ReminderFilter = {}): ListedReminder[] | un
   return reminders;
 }
 
-/** Returns `null` when the reminder does not exist. */
-export function useReminder(reminderId: string): Reminder | null | undefined {
-  return useServiceQuery(['reminder', reminderId], (context) => findReminder(context, reminderId));
+/** Read once, when the form opens. Returns `null` when the reminder does not exist. */
+export function useInitialReminderValues(reminderId: string): ReminderValues | null {
+  const context = useAppContext();
+  const [reminder] = useState(() => findReminder(context, reminderId));
+  return reminder && pick(reminder, ['title', 'partyId', 'taskId', 'fireAt', 'repeat']);
 }
 
-export function useSaveReminder(
-  options: MutationOptions<SaveReminderInput, Reminder>,
-): ServiceMutation<SaveReminderInput> {
-  return useServiceMutation(saveReminder, options);
+/** Built once, when the form opens. */
+export function useReminderDraft(link: ReminderLink): SaveReminderInput {
+  const context = useAppContext();
+  const [draft] = useState(() => buildReminderDraft(context, link));
+  return draft;
+}
+
+export function useSaveReminder(onSaved: () => void): ServiceMutation<SaveReminderInput> {
+  return useServiceMutation(saveReminder, {
+    onSuccess: () => {
+      showToast('Reminder saved');
+      onSaved();
+    },
+  });
 }
 
 export function useSetReminderEnabled(): ServiceMutation<ReminderToggle> {

@@ -40,7 +40,7 @@ export async function runForceCheck(context: ServiceContext): Promise<number> {
   return countTasksDueOn(context.database, getToday(context));
 }
 
-/** Uses a connection of its own, because the system can start the job without mounting the app. */
+/** Opens the database itself, because the system can start the job without mounting the app. */
 export async function runBackgroundMaintenance(dependencies: ServiceDependencies): Promise<void> {
   const connection = dependencies.openSqliteConnection();
   const context = await createServiceContext({

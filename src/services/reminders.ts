@@ -8,14 +8,18 @@ import {
   updateReminder,
   upsertReminder,
 } from '../database/reminder-queries';
+import { selectTasks } from '../database/task-queries';
 import type { IsoInstant } from '../domain/calendar/dates';
+import { formatReturn } from '../domain/formatting/return-formats';
 import type {
   ListedReminder,
   Reminder,
-  ReminderFilter,
+  ReminderLink,
   ReminderValues,
 } from '../domain/reminders/reminder';
+import { getDefaultFireTime } from '../domain/reminders/reminder-presets';
 import { getNextFireTime } from '../domain/reminders/reminder-times';
+import { findParty } from './parties/read-party';
 import { commitUserChange, getCurrentInstant, type ServiceContext } from './service-context';
 
 export function findReminder({ database }: ServiceContext, reminderId: string): Reminder | null {
@@ -23,7 +27,7 @@ export function findReminder({ database }: ServiceContext, reminderId: string): 
 }
 
 /** Lists upcoming reminders, soonest first, followed by past ones, newest first. */
-export function listReminders(context: ServiceContext, filter?: ReminderFilter): ListedReminder[] {
+export function listReminders(context: ServiceContext, filter?: ReminderLink): ListedReminder[] {
   const now = getCurrentInstant(context);
   const reminders = selectLinkedReminders(context.database, filter).map((reminder) => ({
     ...reminder,
@@ -41,6 +45,25 @@ export function listReminders(context: ServiceContext, filter?: ReminderFilter):
 
 /** A form generates the id of a new reminder when it opens, so a repeated submit is an update. */
 export type SaveReminderInput = { reminderId: string; values: ReminderValues };
+
+/** Prefills a new reminder from a task or a party, ignoring an id that does not exist. */
+export function buildReminderDraft(
+  context: ServiceContext,
+  { partyId, taskId }: ReminderLink,
+): SaveReminderInput {
+  const [task] = taskId === undefined ? [] : selectTasks(context.database, [taskId]);
+  const party = partyId === undefined ? null : findParty(context, partyId);
+  return {
+    reminderId: context.generateId(),
+    values: {
+      title: task ? `File ${formatReturn(task)}` : '',
+      partyId: task?.partyId ?? party?.id ?? null,
+      taskId: task?.id ?? null,
+      fireAt: getDefaultFireTime(getCurrentInstant(context), task?.dueDate),
+      repeat: 'NONE',
+    },
+  };
+}
 
 /** Creates or updates a reminder and enables it. Changing `fireAt` ends a running snooze. */
 export function saveReminder(

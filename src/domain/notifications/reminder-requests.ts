@@ -1,10 +1,10 @@
 import { compact, minBy, sortBy } from 'es-toolkit';
 
 import type { IsoInstant } from '../calendar/dates';
-import { formatDate, formatPeriod } from '../formatting/date-formats';
+import { formatDate } from '../formatting/date-formats';
+import { formatReturn } from '../formatting/return-formats';
 import { isReminderActive, type LinkedReminder } from '../reminders/reminder';
 import { getNextFireTime } from '../reminders/reminder-times';
-import { RETURN_TYPE_LABELS } from '../returns/return-types';
 import type { ReminderRequest } from './notification';
 
 type Occurrence = { reminder: LinkedReminder; fireAt: IsoInstant; timestamp: number };
@@ -35,8 +35,7 @@ function listLaterOccurrences(occurrences: Occurrence[], maxCount: number): Occu
 
 function formatBody({ partyName, task }: LinkedReminder): string {
   if (!task) return partyName ?? 'Reminder';
-  const returnName = `${RETURN_TYPE_LABELS[task.returnType]} for ${formatPeriod(task.periodLabel)}`;
-  return `${partyName} · ${returnName}, due ${formatDate(task.dueDate)}`;
+  return `${partyName} · ${formatReturn(task)}, due ${formatDate(task.dueDate)}`;
 }
 
 function buildRequest({ reminder, fireAt }: Occurrence): ReminderRequest {

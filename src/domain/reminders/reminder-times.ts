@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import type { IsoInstant } from '../calendar/dates';
+import type { IsoDate, IsoInstant } from '../calendar/dates';
 import type { Reminder } from './reminder';
 
 const REPEAT_UNITS = { DAILY: 'day', WEEKLY: 'week', MONTHLY: 'month' } as const;
@@ -26,4 +26,9 @@ export function getNextFireTime(reminder: Reminder, after: IsoInstant): IsoInsta
   const occurrence = getNextOccurrence(reminder, after);
   if (snoozedUntil === null || snoozedUntil <= after) return occurrence;
   return occurrence !== null && occurrence < snoozedUntil ? occurrence : snoozedUntil;
+}
+
+/** Returns the instant on the local `date` that has the local hour and minute of `time`. */
+export function combineDateAndTime(date: IsoDate, time: Date): IsoInstant {
+  return dayjs(date).hour(time.getHours()).minute(time.getMinutes()).toISOString();
 }

@@ -30,7 +30,7 @@ export type LinkedReminder = Reminder & {
 /** `nextFireAt` is `null` for a past reminder. It is also set while the reminder is inactive. */
 export type ListedReminder = LinkedReminder & { nextFireAt: IsoInstant | null };
 
-export type ReminderFilter = { partyId?: string; taskId?: TaskId };
+export type ReminderLink = { partyId?: string; taskId?: TaskId };
 
 export function isReminderPaused({ task }: LinkedReminder): boolean {
   return task !== null && task.status !== 'PENDING';

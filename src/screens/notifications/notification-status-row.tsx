@@ -9,7 +9,7 @@ import {
   type DeliveryState,
 } from '../../domain/notifications/notification-status';
 import { formatFireTime } from '../../domain/reminders/reminder-formats';
-import { useNotificationStatus, useUpcomingRequests } from '../../query-hooks/notifications';
+import { useNotificationStatus, useNotificationSchedule } from '../../query-hooks/notifications';
 import { useToday } from '../../query-hooks/today';
 import type { Tone } from '../../theme/tokens';
 
@@ -48,11 +48,11 @@ const CONTENT_BY_STATE: Record<DeliveryState, RowContent> = {
 export function NotificationStatusRow(): ReactNode {
   const today = useToday();
   const status = useNotificationStatus();
-  const requests = useUpcomingRequests();
+  const schedule = useNotificationSchedule();
 
   const { icon, tone, title, subtitle } =
-    status && requests ? CONTENT_BY_STATE[getDeliveryState(status)] : LOADING_CONTENT;
-  const nextBriefing = requests?.find(({ kind }) => kind === 'BRIEFING');
+    status && schedule ? CONTENT_BY_STATE[getDeliveryState(status)] : LOADING_CONTENT;
+  const nextBriefing = schedule?.requests.find(({ kind }) => kind === 'BRIEFING');
   const scheduleText = nextBriefing
     ? `Next briefing: ${formatFireTime(nextBriefing.fireAt, today)}`
     : 'No briefing coming up';
@@ -63,7 +63,7 @@ export function NotificationStatusRow(): ReactNode {
       accessibilityHint="Opens Alert check"
       leading={<IconTile icon={icon} tone={tone} />}
       hasChevron
-      onPress={() => router.push('/notification-diagnostics')}
+      onPress={() => router.navigate('/notification-diagnostics')}
     />
   );
 }

@@ -31,7 +31,7 @@ export function ReminderLinkRow({ reminder }: { reminder: ListedReminder }): Rea
       leading={<IconTile icon="bell-outline" tone={isScheduled ? 'primary' : 'neutral'} />}
       trailing={isScheduled && isBlocked && <AlertsOffIcon />}
       hasChevron
-      onPress={() => router.push(`/reminder/${reminder.id}`)}
+      onPress={() => router.navigate(`/reminder/${reminder.id}`)}
     />
   );
 }

@@ -3,19 +3,28 @@ import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { ToastHost } from '../../components/overlays/toast';
+import { useIsOnboardingDue } from '../../query-hooks/onboarding';
 import { useSettings } from '../../query-hooks/settings';
 import { AppThemeProvider } from '../../theme/app-theme-provider';
-import { AutomaticMaintenance } from './automatic-maintenance';
+import { AppLifecycle } from './app-lifecycle';
 
 export function RootStack(): ReactNode {
   const { appearance } = useSettings();
+  const isOnboardingDue = useIsOnboardingDue();
 
   return (
     <AppThemeProvider appearance={appearance}>
       {/* This host keeps sheets and dialogs below the toast. */}
       <Portal.Host>
-        <Stack screenOptions={{ headerShown: false }} />
-        <AutomaticMaintenance />
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={!isOnboardingDue} redirectTo="/onboarding">
+            <Stack.Screen name="(tabs)" />
+          </Stack.Protected>
+          <Stack.Protected guard={isOnboardingDue} redirectTo="/">
+            <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
+          </Stack.Protected>
+        </Stack>
+        <AppLifecycle />
       </Portal.Host>
       <ToastHost />
     </AppThemeProvider>

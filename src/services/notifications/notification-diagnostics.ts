@@ -1,32 +1,40 @@
 import dayjs from 'dayjs';
 
+import { toIsoDate, type IsoDate } from '../../domain/calendar/dates';
 import type { NotificationRequest } from '../../domain/notifications/notification';
 import { sortByFireTime } from '../../domain/notifications/notification-plan';
 import { getCurrentInstant, type ServiceContext } from '../service-context';
 
 export const TEST_NOTIFICATION_DELAY_SECONDS = 10;
 
-/** Lists the future briefings and reminders that the system holds, ordered by time. */
-export async function listUpcomingRequests(
+export type NotificationSchedule = {
+  /** The future briefings and reminders, ordered by time. */
+  requests: NotificationRequest[];
+  /** The date of the last request, or that of the expiry notice when it is earlier. */
+  endDate: IsoDate | null;
+};
+
+/** Reads what the system holds, which differs from the plan after a scheduling failure. */
+export async function getNotificationSchedule(
   context: ServiceContext,
-): Promise<NotificationRequest[]> {
-  const requests = await context.notificationScheduler.listRequests();
+): Promise<NotificationSchedule> {
+  const pendingRequests = await context.notificationScheduler.listRequests();
   const now = getCurrentInstant(context);
-  return sortByFireTime(
-    requests.filter(
-      ({ kind, fireAt }) => (kind === 'BRIEFING' || kind === 'REMINDER') && fireAt > now,
-    ),
+  const futureRequests = sortByFireTime(pendingRequests.filter(({ fireAt }) => fireAt > now));
+  const requests = futureRequests.filter(({ kind }) => kind === 'BRIEFING' || kind === 'REMINDER');
+  const endRequest = futureRequests.find(
+    (request) => request.kind === 'SCHEDULE_EXPIRY' || request === requests.at(-1),
   );
+  return { requests, endDate: endRequest ? toIsoDate(endRequest.fireAt) : null };
 }
 
 /** Uses a date trigger, so the test takes the same path through the system as a briefing. */
 export function scheduleTestNotification(context: ServiceContext): Promise<void> {
+  const fireTime = dayjs(context.clock.getNow()).add(TEST_NOTIFICATION_DELAY_SECONDS, 'second');
   return context.notificationScheduler.scheduleRequest({
     id: 'test',
     kind: 'TEST',
-    fireAt: dayjs(context.clock.getNow())
-      .add(TEST_NOTIFICATION_DELAY_SECONDS, 'second')
-      .toISOString(),
+    fireAt: fireTime.toISOString(),
     title: 'Test alert',
     body: 'Alerts can reach you on this phone.',
   });

@@ -1,0 +1,78 @@
+import { expect, test } from '@playwright/test';
+
+import { captureState, clickControl, openScenario } from '../preview';
+
+test('onboarding', async ({ page }) => {
+  await openScenario(page, 'fresh-install');
+  await captureState(page, 'onboarding-explanation');
+  await clickControl(page, 'Allow notifications');
+  await captureState(page, 'onboarding-exact-timing');
+  await clickControl(page, 'Turn on exact timing');
+  await clickControl(page, 'Reminders', 'tab');
+  await captureState(page, 'reminders-empty');
+});
+
+test('notification diagnostics', async ({ page }) => {
+  await openScenario(page, 'inexact-alarms', '/notification-diagnostics');
+  await captureState(page, 'alert-check-inexact');
+  await clickControl(page, 'Turn on: Exact timing');
+  await captureState(page, 'alert-check-allowed');
+  await page.evaluate(() => window.fakes.notificationSettings.blockedChannels.push('REMINDERS'));
+  await clickControl(page, 'Send a test alert');
+  await captureState(page, 'alert-check-blocked-channel');
+});
+
+test('notification diagnostics without permission', async ({ page }) => {
+  await openScenario(page, 'alerts-off', '/notification-diagnostics');
+  await captureState(page, 'alert-check-denied');
+});
+
+test('reminders without permission', async ({ page }) => {
+  await openScenario(page, 'alerts-off', '/reminders');
+  await captureState(page, 'reminders-alerts-off');
+});
+
+test('reminder list', async ({ page }) => {
+  await openScenario(page, 'practice', '/reminders');
+  await captureState(page, 'reminders-list');
+  const { x, y } = await page.getByText('Get OTP for filing').boundingBox();
+  await page.mouse.move(x + 200, y);
+  await page.mouse.down();
+  await page.mouse.move(x + 60, y, { steps: 10 });
+  await page.mouse.up();
+  await captureState(page, 'reminders-swipe');
+  await clickControl(page, 'Delete Get OTP for filing');
+  await expect(page.getByText('Reminder deleted')).toBeVisible();
+});
+
+test('reminder form', async ({ page }) => {
+  await openScenario(page, 'practice', '/reminder/new');
+  await captureState(page, 'reminder-form-new');
+  await clickControl(page, /^Time/);
+  await page.getByLabel('HH:mm').fill('08:00');
+  await clickControl(page, 'OK');
+  await clickControl(page, 'Save');
+  await captureState(page, 'reminder-form-errors');
+  await clickControl(page, /^Return/);
+  await captureState(page, 'reminder-form-party-picker');
+  await clickControl(page, /^Deccan Auto Parts/, 'radio');
+  await captureState(page, 'reminder-form-task-picker');
+});
+
+test('prefilled reminder form', async ({ page }) => {
+  await openScenario(page, 'paused-reminder', '/reminder/new?taskId=2');
+  await clickControl(page, 'Monthly', 'radio');
+  await captureState(page, 'reminder-form-prefilled');
+});
+
+test('paused reminder', async ({ page }) => {
+  await openScenario(page, 'paused-reminder', '/reminders');
+  await captureState(page, 'reminders-paused');
+  await clickControl(page, /Paused/);
+  await captureState(page, 'reminder-form-paused');
+});
+
+test('deleted reminder', async ({ page }) => {
+  await openScenario(page, 'empty', '/reminder/deleted');
+  await captureState(page, 'reminder-not-found');
+});

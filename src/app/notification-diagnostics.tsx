@@ -1,0 +1,1 @@
+export { NotificationDiagnosticsScreen as default } from '../screens/notifications/notification-diagnostics-screen';

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { showToast } from '../components/overlays/toast';
+import { formatTime } from '../domain/formatting/date-formats';
+import type {
+  NotificationAction,
+  NotificationResponse,
+  ReminderRequest,
+} from '../domain/notifications/notification';
+import type { Reminder } from '../domain/reminders/reminder';
+import { findReminder, snoozeReminder } from '../services/reminders';
+import { useAppContext } from './app-context';
+import { useCompleteTasks } from './task-edits';
+import { useServiceMutation } from './use-service-mutation';
+
+const DUE_TASKS_PATH = '/?view=date';
+
+function openDueTasks(): void {
+  if (router.canDismiss()) router.dismissTo(DUE_TASKS_PATH);
+  else router.navigate(DUE_TASKS_PATH);
+}
+
+function getTargetPath({ id, partyId, taskId }: Reminder): string {
+  if (taskId !== null) return `/task/${taskId}`;
+  return partyId === null ? `/reminder/${id}` : `/party/${partyId}`;
+}
+
+/** Acts on each press of a notification or of one of its buttons. */
+export function useNotificationResponses(): void {
+  const context = useAppContext();
+  const completeTasks = useCompleteTasks();
+  const snooze = useServiceMutation(snoozeReminder, {
+    onSuccess: (snoozedUntil) => showToast(`Snoozed until ${formatTime(snoozedUntil)}`),
+  });
+
+  function applyReminderAction(request: ReminderRequest, action: NotificationAction): void {
+    const reminder = findReminder(context, request.reminderId);
+    if (!reminder) return router.push(`/reminder/${request.reminderId}`);
+    if (action === 'SNOOZE') return snooze.mutate(reminder.id);
+
+    // The reminder may have been linked to another task since the notification was shown.
+    if (
+      action === 'COMPLETE_TASK' &&
+      request.taskId !== null &&
+      request.taskId === reminder.taskId
+    ) {
+      completeTasks.mutate([request.taskId]);
+    }
+    router.push(getTargetPath(reminder));
+  }
+
+  const applyResponse = useEffectEvent(({ request, action }: NotificationResponse): void => {
+    if (request.kind === 'BRIEFING') openDueTasks();
+    if (request.kind === 'REMINDER') applyReminderAction(request, action);
+  });
+
+  useEffect(
+    () => context.notificationScheduler.subscribeToResponses((response) => applyResponse(response)),
+    [context],
+  );
+}
