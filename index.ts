@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import { registerBackgroundJob } from './src/adapters/expo-background-job';
 import { expoFileStore } from './src/adapters/expo-file-store';
@@ -23,6 +24,7 @@ const dependencies: AppDependencies = {
   notificationScheduler: expoNotificationScheduler,
   notificationSettings: createExpoNotificationSettings(),
   DateTimePicker: NativeDateTimePicker,
+  setNativeColorScheme: Appearance.setColorScheme,
 };
 
 void registerBackgroundJob(() => runBackgroundMaintenance(dependencies));

@@ -18,4 +18,8 @@ export type ServiceDependencies = {
 };
 
 /** Everything that an entry point passes to `registerApp`. */
-export type AppDependencies = ServiceDependencies & { DateTimePicker: DateTimePickerComponent };
+export type AppDependencies = ServiceDependencies & {
+  DateTimePicker: DateTimePickerComponent;
+  /** Sets the color scheme of native views, such as the pickers and the keyboard. */
+  setNativeColorScheme: (colorScheme: 'auto' | 'light' | 'dark') => void;
+};
