@@ -1,5 +1,4 @@
-import { count, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { chunk, omit } from 'es-toolkit';
 
 import {
@@ -7,7 +6,6 @@ import {
   type Backup,
   type BackupParty,
   type BackupReminder,
-  type RecordCounts,
 } from '../domain/backup/backup';
 import type { Party } from '../domain/parties/party';
 import type { Reminder } from '../domain/reminders/reminder';
@@ -56,19 +54,6 @@ export function selectBackupReminders(database: Database): BackupReminder[] {
     .from(reminders)
     .leftJoin(tasks, eq(tasks.id, reminders.taskId))
     .all();
-}
-
-function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
-  return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
-}
-
-export function selectRecordCounts(database: Database): RecordCounts {
-  return {
-    partyCount: countRows(database, parties),
-    doneTaskCount: countRows(database, tasks, eq(tasks.status, 'DONE')),
-    reminderCount: countRows(database, reminders),
-    extensionCount: countRows(database, extensions),
-  };
 }
 
 /** Deletes every record and resets every setting except `hasCompletedOnboarding`. */

@@ -9,6 +9,7 @@ import { resolveDueDate, type ReturnKey, type Task, type TaskId } from '../tasks
 
 export const BACKUP_FORMAT = 'gst-compliance-tracker-backup';
 export const BACKUP_FORMAT_VERSION = 1;
+export const BACKUP_FILE_NAME_PREFIX = 'gst-tracker-backup';
 export const MAX_BACKUP_MEGABYTE_COUNT = 200;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTE_COUNT * 1024 * 1024;
 
@@ -60,6 +61,10 @@ export type RecordCounts = {
   reminderCount: number;
   extensionCount: number;
 };
+
+export function hasRecords(recordCounts: RecordCounts): boolean {
+  return Object.values(recordCounts).some((count) => count > 0);
+}
 
 export function countBackupRecords({ parties, reminders, extensions }: Backup): RecordCounts {
   const doneTasks = parties.flatMap((party) =>

@@ -1,4 +1,5 @@
 import { countDaysBetween, toIsoDate, type IsoDate, type IsoInstant } from '../calendar/dates';
+import { formatDaysAgo } from '../formatting/date-formats';
 import type { Settings } from '../settings';
 
 const BACKUP_PROMPT_DELAY_DAY_COUNT = 30;
@@ -20,4 +21,9 @@ export function isBackupPromptDue(
     hasPromptDelayElapsed(firstUnexportedChangeAt, today) &&
     (backupPromptDismissedAt === null || hasPromptDelayElapsed(backupPromptDismissedAt, today))
   );
+}
+
+export function formatLastExport(lastExportedAt: IsoInstant | null, today: IsoDate): string {
+  if (lastExportedAt === null) return 'Not exported yet';
+  return `Last exported ${formatDaysAgo(toIsoDate(lastExportedAt), today)}`;
 }

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { createQueryClient } from '../../query-hooks/query-client';
+import { NativeColorScheme } from './native-color-scheme';
 import { RootStack } from './root-stack';
 import { StartupBoundary } from './startup-boundary';
 
@@ -14,6 +15,7 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <StartupBoundary>
+            <NativeColorScheme />
             <RootStack />
           </StartupBoundary>
         </QueryClientProvider>

@@ -4,23 +4,34 @@ import { useEffect, type ReactNode } from 'react';
 
 import { AppContext, useDependencies } from '../../query-hooks/app-context';
 import { createServiceContext } from '../../services/service-context';
+import { AppThemeProvider } from '../../theme/app-theme-provider';
 import { useHasLoadedFonts } from '../../theme/fonts';
+import { DatabaseErrorScreen } from './database-error-screen';
 
-/** Keeps the splash screen visible until the fonts are loaded and the database is open. */
+/** Keeps the splash screen visible until the fonts load and the database opens or fails to open. */
 export function StartupBoundary({ children }: { children: ReactNode }): ReactNode {
   const dependencies = useDependencies();
   const hasLoadedFonts = useHasLoadedFonts();
-  const { data: context } = useQuery({
+  const contextQuery = useQuery({
     queryKey: ['service-context'],
     queryFn: () => createServiceContext(dependencies),
     // Invalidation skips a static query, so the database is opened once.
     staleTime: 'static',
+    throwOnError: false,
   });
-  const isReady = hasLoadedFonts && context !== undefined;
+  const isLoading = !hasLoadedFonts || contextQuery.isPending;
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
+    if (!isLoading) SplashScreen.hide();
+  }, [isLoading]);
 
-  return isReady ? <AppContext value={context}>{children}</AppContext> : null;
+  if (isLoading) return null;
+  if (contextQuery.isError) {
+    return (
+      <AppThemeProvider appearance="SYSTEM">
+        <DatabaseErrorScreen error={contextQuery.error} onRetry={contextQuery.refetch} />
+      </AppThemeProvider>
+    );
+  }
+  return <AppContext value={contextQuery.data}>{children}</AppContext>;
 }

@@ -28,7 +28,7 @@ export async function readBackupFile(
 /** Saves a snapshot, then replaces all data. The imported file counts as the latest export. */
 export async function importBackup(context: ServiceContext, backup: Backup): Promise<void> {
   await saveSnapshot(context, 'BACKUP_IMPORT');
-  replaceAllData(context, backup, {
+  await replaceAllData(context, backup, {
     lastExportedAt: backup.exportedAt,
     firstUnexportedChangeAt: null,
   });

@@ -3,15 +3,16 @@ import { updateSettings } from '../../database/settings-queries';
 import type { Backup } from '../../domain/backup/backup';
 import type { ExportStatus } from '../../domain/backup/export-status';
 import { toIsoMonth } from '../../domain/calendar/dates';
+import { resetNotifications } from '../notifications/reset-notifications';
 import { getToday, type ServiceContext } from '../service-context';
 import { insertMissingTasks } from '../tasks/sync-tasks';
 
 /** Replaces all data with `backup` and extends its tasks to the rolling year, in one transaction. */
-export function replaceAllData(
+export async function replaceAllData(
   context: ServiceContext,
   backup: Backup,
   exportStatus: ExportStatus,
-): void {
+): Promise<void> {
   const { database } = context;
   database.transaction(() => {
     resetDatabase(database);
@@ -22,4 +23,5 @@ export function replaceAllData(
       lastGenerationMonth: toIsoMonth(getToday(context)),
     });
   });
+  await resetNotifications(context);
 }

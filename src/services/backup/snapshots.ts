@@ -1,6 +1,5 @@
-import { difference, orderBy, pick } from 'es-toolkit';
+import { difference, isJSON, orderBy, pick } from 'es-toolkit';
 
-import { selectRecordCounts } from '../../database/backup-queries';
 import { parseBackup } from '../../domain/backup/parse-backup';
 import {
   MAX_SNAPSHOT_COUNT,
@@ -10,6 +9,7 @@ import {
 import type { ProgressListener } from '../../domain/backup/validate-backup';
 import { getCurrentInstant, type ServiceContext } from '../service-context';
 import { getSettings } from '../settings';
+import { countRecords } from './count-records';
 import { replaceAllData } from './replace-all-data';
 import { serializeBackup } from './serialize-backup';
 
@@ -25,12 +25,15 @@ function getBackupFileName({ id }: Snapshot): string {
   return `${id}.backup.json`;
 }
 
-/** Lists the snapshots, newest first. */
+/** Lists the snapshots, newest first. Skips a metadata file that a power loss truncated. */
 export async function listSnapshots({ fileStore }: ServiceContext): Promise<Snapshot[]> {
   const directory = fileStore.snapshotDirectory;
   const fileNames = directory.listFileNames().filter((name) => name.endsWith(METADATA_FILE_SUFFIX));
   const contents = await Promise.all(fileNames.map((name) => directory.readFile(name)));
-  const snapshots = contents.map((bytes): Snapshot => JSON.parse(new TextDecoder().decode(bytes)));
+  const snapshots = contents
+    .map((bytes) => new TextDecoder().decode(bytes))
+    .filter(isJSON)
+    .map((json): Snapshot => JSON.parse(json));
   return orderBy(snapshots, ['id'], ['desc']);
 }
 
@@ -46,7 +49,7 @@ async function writeSnapshot(
     reason,
     deletedPartyName: deletedPartyName ?? null,
     createdAt: getCurrentInstant(context),
-    recordCounts: selectRecordCounts(context.database),
+    recordCounts: countRecords(context),
     exportStatus: pick(getSettings(context), ['lastExportedAt', 'firstUnexportedChangeAt']),
   };
   const metadata = new TextEncoder().encode(JSON.stringify(snapshot));
@@ -92,7 +95,7 @@ export async function restoreSnapshot(
   const { lastExportedAt, firstUnexportedChangeAt } = snapshot.exportStatus;
 
   await writeSnapshot(context, 'SNAPSHOT_RESTORE');
-  replaceAllData(context, backup, {
+  await replaceAllData(context, backup, {
     lastExportedAt,
     // The newest exported file can differ from the restored data, so restoring counts as a change.
     firstUnexportedChangeAt: firstUnexportedChangeAt ?? getCurrentInstant(context),
