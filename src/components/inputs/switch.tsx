@@ -50,8 +50,6 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
     <ListRow
       {...rowProps}
       role="switch"
-      aria-label={rowProps.title}
-      accessibilityHint={rowProps.subtitle}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={<SwitchTrack isOn={isOn} />}

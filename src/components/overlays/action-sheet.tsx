@@ -24,8 +24,6 @@ export function ActionSheet({ title, actions, onDismiss }: Props): ReactNode {
         {actions.map(({ icon, label, description, isDestructive, onPress }) => (
           <ListRow
             key={label}
-            aria-label={label}
-            accessibilityHint={description}
             title={label}
             titleColor={isDestructive ? 'overdue' : 'text'}
             subtitle={description}
