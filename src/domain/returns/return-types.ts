@@ -37,14 +37,14 @@ export const RETURN_TYPE_LABELS: Record<GstReturnType, string> = {
 /** Each completes the phrase "… for December 2026". */
 export const RETURN_TYPE_DESCRIPTIONS: Record<GstReturnType, string> = {
   GSTR1: 'Sales return',
-  GSTR3B: 'Summary return and tax payment',
+  GSTR3B: 'Summary return',
   CMP08: 'Composition tax statement',
   PMT06: 'Monthly tax payment',
   IFF: 'Business invoice upload',
   GSTR4: 'Composition annual return',
   GSTR9: 'Annual return',
   GSTR9C: 'Reconciliation statement',
-  LUT: 'Undertaking to export without tax',
+  LUT: 'Export undertaking',
   GSTR7: 'Return of tax deducted',
   GSTR8: 'Return of tax collected',
   GSTR6: 'Credit distribution return',
