@@ -1,46 +1,55 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { chunk, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 
 import {
-  expandBackupTask,
+  getDueDate,
+  getPeriodStart,
   type Backup,
   type BackupParty,
   type BackupReminder,
+  type TaskDetails,
 } from '../domain/backup/backup';
 import type { Party } from '../domain/parties/party';
 import type { Reminder } from '../domain/reminders/reminder';
-import { isSameReturn, type Task, type TaskId } from '../domain/tasks/task';
+import { isSameReturn } from '../domain/tasks/task';
 import type { Database } from './database';
 import { insertRows } from './insert-rows';
 import { extensions, parties, reminders, settings, tasks } from './schema';
 import { insertDefaultSettings, selectSettings, updateSettings } from './settings-queries';
 import { selectPartyTasks } from './task-queries';
 
-/** Bounds the number of expanded tasks in memory. */
-const PARTIES_PER_INSERT = 20;
+/** Each expression is null when its field has the default value. */
+const DETAIL_EXPRESSIONS: Record<keyof TaskDetails, string> = {
+  extendedDueDate: 'extended_due_date',
+  editedDueDate: 'edited_due_date',
+  status: "nullif(status, 'PENDING')",
+  workflowStatus: "nullif(workflow_status, 'NOT_STARTED')",
+  documentsRequestedAt: 'documents_requested_at',
+  completedAt: 'completed_at',
+  filingDate: 'filing_date',
+  arn: 'arn',
+  isNil: "json(iif(is_nil, 'true', null))",
+  note: 'note',
+  isPruned: "json(iif(is_pruned, 'true', null))",
+};
 
-/** A `BackupTask`. `json_patch` removes the properties that are null, as each default is here. */
-const backupTaskJson = sql`
-  json_array(return_type, period_label, statutory_due_date, created_at, json_patch('{}', json_object(
-    'extendedDueDate', extended_due_date,
-    'editedDueDate', edited_due_date,
-    'status', nullif(status, 'PENDING'),
-    'workflowStatus', nullif(workflow_status, 'NOT_STARTED'),
-    'documentsRequestedAt', documents_requested_at,
-    'completedAt', completed_at,
-    'filingDate', filing_date,
-    'arn', arn,
-    'isNil', json(iif(is_nil, 'true', null)),
-    'note', note,
-    'isPruned', json(iif(is_pruned, 'true', null))
-  )))`;
+/** Each evaluates to the JSON text `"name":value`, or to null for a default value. */
+const detailProperties = Object.entries(DETAIL_EXPRESSIONS).map(
+  ([name, expression]) => `'"${name}":' || nullif(json_quote(${expression}), 'null')`,
+);
+
+/** A `BackupTask`. `concat_ws` skips the nulls in half the time that `json_patch` takes. */
+const backupTaskJson = sql.raw(`
+  format('["%s","%s","%s","%s",{%s}]', return_type, period_label, statutory_due_date, created_at,
+    concat_ws(',', ${detailProperties.join(', ')}))`);
 
 /** `tasksJson` is the party's `BackupTask[]`, serialized by SQLite. */
 export function selectPartiesWithTasksJson(
   database: Database,
 ): { party: Party; tasksJson: string }[] {
   const tasksJson = sql<string>`(
-    select json_group_array(${backupTaskJson}) from tasks where tasks.party_id = parties.id
+    select format('[%s]', group_concat(${backupTaskJson}))
+    from tasks where tasks.party_id = parties.id
   )`;
   return database.select({ party: parties, tasksJson }).from(parties).all();
 }
@@ -72,24 +81,30 @@ export function vacuumDatabase(database: Database): void {
   database.values(sql`pragma wal_checkpoint(truncate)`);
 }
 
-/** Returns the highest id that any task ever had, including deleted tasks. */
-function selectLastTaskId(database: Database): TaskId {
-  const [row] = database.values<[TaskId]>(
-    sql`select seq from sqlite_sequence where name = 'tasks'`,
-  );
-  return row?.[0] ?? 0;
-}
-
-/** Assigns unused ids, so that an Undo or a notification from before the import matches no task. */
-function insertBackupTasks(database: Database, backupParties: BackupParty[]): void {
-  const firstTaskId = selectLastTaskId(database) + 1;
-  const rows: Task[] = [];
-  for (const party of backupParties) {
-    for (const task of party.tasks) {
-      rows.push(expandBackupTask(task, firstTaskId + rows.length, party.id));
-    }
-  }
-  insertRows(database, tasks, rows);
+/** SQLite assigns unused ids, so an Undo from before the import matches no imported task. */
+function insertBackupTasks(database: Database, party: BackupParty): void {
+  const rows = party.tasks.map((task) => [...task, getPeriodStart(task), getDueDate(task)]);
+  database.run(sql`
+    with backup_tasks as materialized (
+      select jsonb(value) as task from json_each(${JSON.stringify(rows)})
+    )
+    insert into ${tasks} (party_id, return_type, period_label, statutory_due_date, created_at,
+      period_start, due_date, extended_due_date, edited_due_date, status, workflow_status,
+      documents_requested_at, completed_at, filing_date, arn, is_nil, note, is_pruned)
+    select ${party.id}, task ->> 0, task ->> 1, task ->> 2, task ->> 3, task ->> 5, task ->> 6,
+      task ->> '$[4].extendedDueDate',
+      task ->> '$[4].editedDueDate',
+      coalesce(task ->> '$[4].status', 'PENDING'),
+      coalesce(task ->> '$[4].workflowStatus', 'NOT_STARTED'),
+      task ->> '$[4].documentsRequestedAt',
+      task ->> '$[4].completedAt',
+      task ->> '$[4].filingDate',
+      task ->> '$[4].arn',
+      coalesce(task ->> '$[4].isNil', false),
+      task ->> '$[4].note',
+      coalesce(task ->> '$[4].isPruned', false)
+    from backup_tasks
+  `);
 }
 
 function resolveReminderTask(database: Database, { task, ...fields }: BackupReminder): Reminder {
@@ -103,9 +118,7 @@ function resolveReminderTask(database: Database, { task, ...fields }: BackupRemi
 /** Expects a database without records. */
 export function insertBackup(database: Database, backup: Backup): void {
   insertRows(database, parties, backup.parties);
-  for (const partyChunk of chunk(backup.parties, PARTIES_PER_INSERT)) {
-    insertBackupTasks(database, partyChunk);
-  }
+  backup.parties.forEach((party) => insertBackupTasks(database, party));
   const reminderRows = backup.reminders.map((reminder) => resolveReminderTask(database, reminder));
   insertRows(database, reminders, reminderRows);
   insertRows(database, extensions, backup.extensions);

@@ -10,7 +10,6 @@ import { REMINDER_REPEATS } from '../reminders/reminder';
 import type { Extension } from '../returns/extensions';
 import { OPTIONAL_RETURN_TYPES, RETURN_TYPES } from '../returns/return-types';
 import { APPEARANCES, LEAD_TIME_DAY_OPTIONS, MESSAGE_LANGUAGES } from '../settings';
-import { TASK_STATUSES, WORKFLOW_STATUSES } from '../tasks/task';
 import {
   BACKUP_FORMAT,
   BACKUP_FORMAT_VERSION,
@@ -18,11 +17,9 @@ import {
   type BackupParty,
   type BackupReminder,
   type BackupSettings,
-  type TaskDetails,
 } from './backup';
-
-/** The Joi error type of a date or instant that is malformed or does not exist. */
-export const INVALID_DATE_ERROR_TYPE = 'date.base';
+import { backupTasksSchema } from './backup-task-schema';
+import { isIsoDate, isIsoInstant, isIsoMonth, isPeriodLabel } from './date-predicates';
 
 /** Requires a schema for each field of `Value`, so that a new field cannot be left out of backups. */
 function createObjectSchema<Value>(
@@ -31,20 +28,19 @@ function createObjectSchema<Value>(
   return Joi.object(fieldSchemas);
 }
 
-/** `Date` turns 30 February into a date in March, which then differs from the input. */
-function createDateSchema(pattern: RegExp): Joi.StringSchema {
-  return Joi.string().custom((value: string, helpers) =>
-    pattern.test(value) && new Date(value).toJSON()?.startsWith(value)
-      ? value
-      : helpers.error(INVALID_DATE_ERROR_TYPE),
+function createStringSchema(
+  isValid: (value: string) => boolean,
+  errorType: string,
+): Joi.StringSchema {
+  return Joi.string().custom((value, helpers) =>
+    isValid(value) ? value : helpers.error(errorType),
   );
 }
 
 /** Accepts the format of any dealer type, because a party's dealer type changes over time. */
-const validateGstinFormat: Joi.CustomValidator<string> = (gstin, helpers) =>
-  Object.values(GSTIN_FORMATS).some(({ pattern }) => pattern.test(gstin))
-    ? gstin
-    : helpers.error('any.invalid');
+function hasGstinFormat(gstin: string): boolean {
+  return Object.values(GSTIN_FORMATS).some(({ pattern }) => pattern.test(gstin));
+}
 
 const validateProfileOrder: Joi.CustomValidator<FilingProfile[]> = (profiles, helpers) => {
   const [firstMonth, ...laterMonths] = profiles.map((profile) => profile.startMonth);
@@ -52,40 +48,13 @@ const validateProfileOrder: Joi.CustomValidator<FilingProfile[]> = (profiles, he
   return isOrdered ? profiles : helpers.error('any.invalid');
 };
 
-const validateTaskStatus: Joi.CustomValidator<Partial<TaskDetails>> = (details, helpers) => {
-  const { status = 'PENDING', completedAt, isPruned } = details;
-  return status === 'PENDING' && (completedAt || isPruned) ? helpers.error('any.invalid') : details;
-};
-
-const dateSchema = createDateSchema(/^(19|2\d)\d\d-\d\d-\d\d$/);
-const instantSchema = createDateSchema(/^(19|2\d)\d\d-.+Z$/);
-const monthSchema = Joi.string().pattern(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/);
-const periodLabelSchema = Joi.string().pattern(/^(19|2\d)\d\d-(0[1-9]|1[0-2]|Q[1-4]|FY)$/);
+const dateSchema = createStringSchema(isIsoDate, 'date.base');
+const instantSchema = createStringSchema(isIsoInstant, 'date.base');
+const monthSchema = createStringSchema(isIsoMonth, 'date.base');
+const periodLabelSchema = createStringSchema(isPeriodLabel, 'any.invalid');
 const returnTypeSchema = Joi.valid(...RETURN_TYPES);
 const stateCodeSchema = Joi.valid(...STATES.map(({ code }) => code));
 const textSchema = Joi.string().allow('');
-
-const taskDetailsSchema = createObjectSchema<TaskDetails>({
-  extendedDueDate: dateSchema.allow(null).optional(),
-  editedDueDate: dateSchema.allow(null).optional(),
-  status: Joi.valid(...TASK_STATUSES).optional(),
-  workflowStatus: Joi.valid(...WORKFLOW_STATUSES).optional(),
-  documentsRequestedAt: instantSchema.allow(null).optional(),
-  completedAt: instantSchema.allow(null).optional(),
-  filingDate: dateSchema.allow(null).optional(),
-  arn: textSchema.allow(null).optional(),
-  isNil: Joi.boolean().optional(),
-  note: textSchema.allow(null).optional(),
-  isPruned: Joi.boolean().optional(),
-}).custom(validateTaskStatus);
-
-const taskSchema = Joi.array().ordered(
-  returnTypeSchema.required(),
-  periodLabelSchema.required(),
-  dateSchema.required(),
-  instantSchema.required(),
-  taskDetailsSchema.required(),
-);
 
 const filingProfileSchema = createObjectSchema<FilingProfile>({
   dealerType: Joi.valid(...DEALER_TYPES),
@@ -105,7 +74,7 @@ const optionalReturnSchema = createObjectSchema<OptionalReturn>({
 export const backupPartySchema = createObjectSchema<BackupParty>({
   id: Joi.string(),
   name: partyValuesSchema.extract('name'),
-  gstin: Joi.string().custom(validateGstinFormat).allow(null),
+  gstin: createStringSchema(hasGstinFormat, 'any.invalid').allow(null),
   stateCode: stateCodeSchema.allow(null),
   active: Joi.boolean(),
   filingProfiles: Joi.array()
@@ -121,7 +90,7 @@ export const backupPartySchema = createObjectSchema<BackupParty>({
   notes: partyValuesSchema.extract('notes'),
   createdAt: instantSchema,
   updatedAt: instantSchema,
-  tasks: Joi.array().items(taskSchema),
+  tasks: backupTasksSchema,
 });
 
 const extensionSchema = createObjectSchema<Extension>({

@@ -5,7 +5,7 @@ import type { Reminder } from '../reminders/reminder';
 import type { Extension } from '../returns/extensions';
 import type { GstReturnType } from '../returns/return-types';
 import type { Settings } from '../settings';
-import { resolveDueDate, type ReturnKey, type Task, type TaskId } from '../tasks/task';
+import { resolveDueDate, type ReturnKey, type Task } from '../tasks/task';
 
 export const BACKUP_FORMAT = 'gst-compliance-tracker-backup';
 export const BACKUP_FORMAT_VERSION = 1;
@@ -78,28 +78,11 @@ export function countBackupRecords({ parties, reminders, extensions }: Backup): 
   };
 }
 
-export function expandBackupTask(backupTask: BackupTask, id: TaskId, partyId: string): Task {
-  const [returnType, periodLabel, statutoryDueDate, createdAt, details] = backupTask;
+export function getPeriodStart([, periodLabel]: BackupTask): IsoDate {
+  return getFirstDate(parsePeriodLabel(periodLabel).startMonth);
+}
+
+export function getDueDate([, , statutoryDueDate, , details]: BackupTask): IsoDate {
   const { extendedDueDate = null, editedDueDate = null } = details;
-  return {
-    id,
-    partyId,
-    returnType,
-    periodLabel,
-    periodStart: getFirstDate(parsePeriodLabel(periodLabel).startMonth),
-    statutoryDueDate,
-    extendedDueDate,
-    editedDueDate,
-    dueDate: resolveDueDate({ statutoryDueDate, extendedDueDate, editedDueDate }),
-    status: details.status ?? 'PENDING',
-    workflowStatus: details.workflowStatus ?? 'NOT_STARTED',
-    documentsRequestedAt: details.documentsRequestedAt ?? null,
-    completedAt: details.completedAt ?? null,
-    filingDate: details.filingDate ?? null,
-    arn: details.arn ?? null,
-    isNil: details.isNil ?? false,
-    note: details.note ?? null,
-    isPruned: details.isPruned ?? false,
-    createdAt,
-  };
+  return resolveDueDate({ statutoryDueDate, extendedDueDate, editedDueDate });
 }

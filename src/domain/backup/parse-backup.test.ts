@@ -116,6 +116,11 @@ describe('parseBackup', () => {
       { tasks: [buildBackupTask(), buildBackupTask()] },
       'Party “Kaveri Medicals” lists GSTR-1 for Apr 2027 twice.',
     ],
+    [
+      { tasks: [buildBackupTask({ editedDueDate: '2027-06-31' })] },
+      'Party “Kaveri Medicals” has an impossible date in “tasks.editedDueDate”: “2027-06-31”.',
+    ],
+    [{ tasks: [['GSTR1', '2027-04']] }, 'Party “Kaveri Medicals” has a wrong value in “tasks”.'],
     [{ tasks: undefined }, 'Party “Kaveri Medicals” has no “tasks”.'],
     [{ name: undefined }, 'Party 1 has no “name”.'],
   ])('names the party in the cause (%#)', async (fields, userMessage) => {

@@ -1,4 +1,4 @@
-import { delay, isPlainObject } from 'es-toolkit';
+import { delay, isPlainObject, isString } from 'es-toolkit';
 import type Joi from 'joi';
 
 import { formatPeriod } from '../formatting/date-formats';
@@ -11,7 +11,7 @@ import {
   type BackupParty,
   type BackupReminder,
 } from './backup';
-import { backupEnvelopeSchema, backupPartySchema, INVALID_DATE_ERROR_TYPE } from './backup-schema';
+import { backupEnvelopeSchema, backupPartySchema } from './backup-schema';
 import { InvalidBackupError } from './invalid-backup-error';
 
 const PARTIES_PER_CHUNK = 20;
@@ -27,12 +27,15 @@ function quoteValue(value: unknown): string {
 /** `subject` names the validated value at the start of the user's message. */
 function convertValidationError(error: Joi.ValidationError, subject: string): InvalidBackupError {
   const [detail] = error.details;
-  const fieldName = quoteValue(detail?.path.filter((key) => typeof key === 'string').join('.'));
+  const violation = detail?.context?.violation;
+  const value = violation ? violation.value : detail?.context?.value;
+  const fieldPath = [...(detail?.path ?? []), violation?.fieldName].filter(isString);
+  const fieldName = quoteValue(fieldPath.join('.'));
   switch (detail?.type) {
-    case INVALID_DATE_ERROR_TYPE:
+    case 'date.base':
       return new InvalidBackupError(
         'INVALID_DATE',
-        `${subject} has an impossible date in ${fieldName}: ${quoteValue(detail.context?.value)}.`,
+        `${subject} has an impossible date in ${fieldName}: ${quoteValue(value)}.`,
       );
     case 'array.unique':
       return new InvalidBackupError(

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit, sumBy } from 'es-toolkit';
 
 import { selectBackupReminders, selectPartiesWithTasksJson } from '../../database/backup-queries';
 import { selectExtensions } from '../../database/extension-queries';
@@ -11,12 +11,12 @@ import {
 } from '../../domain/backup/backup';
 import { getCurrentInstant, type ServiceContext } from '../service-context';
 
-/** Serializes the non-empty `object` with one more property, whose value is already JSON. */
-function stringifyWithProperty(object: object, propertyName: string, valueJson: string): string {
-  return `${JSON.stringify(object).slice(0, -1)},"${propertyName}":${valueJson}}`;
+/** Serializes the non-empty `object` without its closing brace, so that a property can follow. */
+function stringifyOpenObject(object: object): string {
+  return JSON.stringify(object).slice(0, -1);
 }
 
-function buildBackupJson(context: ServiceContext): string {
+function listJsonFragments(context: ServiceContext): string[] {
   const { database } = context;
   const envelope: Omit<Backup, 'parties'> = {
     format: BACKUP_FORMAT,
@@ -26,13 +26,30 @@ function buildBackupJson(context: ServiceContext): string {
     extensions: selectExtensions(database),
     reminders: selectBackupReminders(database),
   };
-  const partyLines = selectPartiesWithTasksJson(database).map(({ party, tasksJson }) =>
-    stringifyWithProperty(party, 'tasks', tasksJson),
+  const partyFragments = selectPartiesWithTasksJson(database).flatMap(
+    ({ party, tasksJson }, index) => [
+      `${index === 0 ? '' : ','}\n${stringifyOpenObject(party)},"tasks":`,
+      tasksJson,
+      '}',
+    ],
   );
-  return stringifyWithProperty(envelope, 'parties', `[\n${partyLines.join(',\n')}\n]`);
+  return [`${stringifyOpenObject(envelope)},"parties":[`, ...partyFragments, '\n]}\n'];
+}
+
+/** Joining the fragments first would double the memory: one Hindi name makes the string UTF-16. */
+function encodeFragments(fragments: string[]): Uint8Array {
+  const encoder = new TextEncoder();
+  const encodedFragments = fragments.map((fragment) => encoder.encode(fragment));
+  const bytes = new Uint8Array(sumBy(encodedFragments, (fragment) => fragment.length));
+  let offset = 0;
+  for (const fragment of encodedFragments) {
+    bytes.set(fragment, offset);
+    offset += fragment.length;
+  }
+  return bytes;
 }
 
 /** Returns all data as a `Backup` in UTF-8 JSON, without loading any task row into JavaScript. */
 export function serializeBackup(context: ServiceContext): Uint8Array {
-  return new TextEncoder().encode(context.database.transaction(() => buildBackupJson(context)));
+  return encodeFragments(context.database.transaction(() => listJsonFragments(context)));
 }
