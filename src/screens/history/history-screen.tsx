@@ -1,12 +1,112 @@
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
+import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../../components/buttons/icon-button';
+import { Banner } from '../../components/display/banner';
+import { SearchField } from '../../components/inputs/search-field';
 import { Screen } from '../../components/layout/screen';
 import { TabHeader } from '../../components/navigation/headers';
+import { ProgressDialog } from '../../components/overlays/progress-dialog';
+import { useHistoryDay, useHistoryEntries } from '../../query-hooks/history';
+import { useSettings } from '../../query-hooks/settings';
+import { useExportHistory } from '../../query-hooks/sheet-exports';
+import { useReopenTasks } from '../../query-hooks/task-edits';
+import { useToday } from '../../query-hooks/today';
+import { RETENTION_DAY_COUNT } from '../../services/tasks/prune-tasks';
+import { spacing } from '../../theme/tokens';
+import { HistoryEmptyState } from './history-empty-state';
+import { buildHistoryItems, type HistoryItem } from './history-items';
+import { HistoryRow } from './history-row';
+
+function ExportButton(): ReactNode {
+  const exportHistory = useExportHistory();
+  return (
+    <>
+      <IconButton
+        hasBackground
+        icon="share-variant-outline"
+        label="Export History to Excel"
+        onPress={exportHistory.mutate}
+      />
+      {exportHistory.isPending && <ProgressDialog title="Preparing the Excel file" />}
+    </>
+  );
+}
+
+function AutoPruneNotice(): ReactNode {
+  if (!useSettings().autoPrune) return null;
+  return (
+    <View style={styles.notice}>
+      <Banner
+        tone="primary"
+        icon="broom"
+        title="Auto-prune is on"
+        message={`History keeps the last ${RETENTION_DAY_COUNT} days.`}
+        action={{ label: 'Change', onPress: () => router.navigate('/settings') }}
+      />
+    </View>
+  );
+}
 
 export function HistoryScreen(): ReactNode {
+  const today = useToday();
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
+  const { rows: entries, loadNextPage } = useHistoryEntries(deferredSearchText);
+  const oldestDay = useHistoryDay(deferredSearchText, entries?.at(-1)?.completionDate);
+  const items = useMemo(() => buildHistoryItems(entries ?? [], oldestDay), [entries, oldestDay]);
+  const { mutate: reopenTasks } = useReopenTasks();
+  const hasSearchText = deferredSearchText.trim() !== '';
+  useScrollToTop(listRef);
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
   return (
     <Screen>
-      <TabHeader title="History" />
+      <TabHeader title="History">
+        {(hasSearchText || items.length > 0) && <ExportButton />}
+      </TabHeader>
+      <View style={styles.search}>
+        <SearchField
+          placeholder="Search party or return"
+          value={searchText}
+          onChangeText={changeSearchText}
+        />
+      </View>
+      <FlashList
+        ref={listRef}
+        testID="history-list"
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        renderItem={({ item }) => <HistoryRow item={item} today={today} onReopen={reopenTasks} />}
+        onEndReached={loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={AutoPruneNotice}
+        ListEmptyComponent={
+          entries && (
+            <HistoryEmptyState
+              hasSearchText={hasSearchText}
+              onClearSearch={() => changeSearchText('')}
+            />
+          )
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  notice: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});
