@@ -38,13 +38,13 @@ function formatSubject(tasks: Task[]): string {
     : formatCount(tasks.length, 'return');
 }
 
-/** Runs a task edit and shows a toast with one Undo for all of its tasks. */
+/** Runs a task edit and shows a toast with one Undo for all of its tasks. `isPending` covers both. */
 export function useUndoableTaskEdit<Input>(
   service: (context: ServiceContext, input: Input) => TaskEditResult,
   { formatMessage, listExtraActions, ...options }: UndoableEditOptions<Input>,
 ): ServiceMutation<Input> {
-  const undo = useServiceMutation(undoTaskEdit);
-  return useServiceMutation(service, {
+  const undo = useServiceMutation(undoTaskEdit, { isLongRunning: options.isLongRunning });
+  const edit = useServiceMutation(service, {
     ...options,
     onSuccess: (result, input) => {
       const { editedTasks, undoPatches } = result;
@@ -57,6 +57,7 @@ export function useUndoableTaskEdit<Input>(
       options.onSuccess?.(result, input);
     },
   });
+  return { mutate: edit.mutate, isPending: edit.isPending || undo.isPending };
 }
 
 export function useCompleteTasks(options?: TaskEditOptions<TaskId[]>): ServiceMutation<TaskId[]> {

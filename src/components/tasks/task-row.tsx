@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 
 import type { IsoDate } from '../../domain/calendar/dates';
 import { formatPeriod, formatShortDate } from '../../domain/formatting/date-formats';
+import { formatReturn } from '../../domain/formatting/return-formats';
 import { RETURN_TYPE_LABELS } from '../../domain/returns/return-types';
 import { getTaskDisplayStatus, type Task, type TaskId } from '../../domain/tasks/task';
 import { CompletableRow } from './completable-row';
@@ -17,14 +18,12 @@ type Props = {
 
 /** A pending task. The checkbox is named like "Mark GSTR-1 for Dec 2026 done". */
 export const TaskRow = memo(function TaskRow({ task, today, onComplete }: Props): ReactNode {
-  const returnLabel = RETURN_TYPE_LABELS[task.returnType];
-  const period = formatPeriod(task.periodLabel);
   return (
     <CompletableRow
       taskId={task.id}
-      taskName={`${returnLabel} for ${period}`}
-      title={returnLabel}
-      subtitle={`${period} · due ${formatShortDate(task.dueDate, today)}`}
+      taskName={formatReturn(task)}
+      title={RETURN_TYPE_LABELS[task.returnType]}
+      subtitle={`${formatPeriod(task.periodLabel)} · due ${formatShortDate(task.dueDate, today)}`}
       trailing={<TaskStatusChip status={getTaskDisplayStatus(task, today)} />}
       onPress={() => router.push(`/task/${task.id}`)}
       onComplete={onComplete}

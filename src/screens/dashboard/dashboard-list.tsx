@@ -1,0 +1,123 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TaskId } from '../../domain/tasks/task';
+import { useCompleteTasks } from '../../query-hooks/task-edits';
+import type { Dashboard } from '../../services/dashboard/load-dashboard';
+import { spacing } from '../../theme/tokens';
+import type { DashboardItem } from './dashboard-item';
+import { DueDateListRow } from './due-date-list/due-date-list-row';
+import { FilterBar } from './due-date-list/filter-bar';
+import { NoDueTasksState } from './empty-states/no-due-tasks-state';
+import {
+  NoActivePartiesState,
+  NoMatchingPartiesState,
+  NoPartiesState,
+} from './empty-states/party-empty-states';
+import { MonthOverview } from './overview/month-overview';
+import { PartyTreeRow } from './party-tree/party-tree-row';
+import type { DashboardState } from './use-dashboard-state';
+import { ViewSwitcher } from './view-switcher';
+
+/** Lets the last row scroll above a toast. */
+const TOAST_CLEARANCE = 80;
+
+type Props = { dashboard: Dashboard; state: DashboardState };
+
+function ListHeader({ dashboard, state }: Props): ReactNode {
+  const { today, view, searchText, dueDateList, selection } = state;
+  const isSearching = searchText !== null;
+  const hasActiveParties = dashboard.partyCounts.ACTIVE > 0;
+  const isSelectable = !selection.isActive && dueDateList.items.length > 0;
+  return (
+    <>
+      {!isSearching && (
+        <MonthOverview summary={dashboard.summary} today={today} onShowTasks={state.showDueTasks} />
+      )}
+      {hasActiveParties && (
+        <ViewSwitcher
+          view={view}
+          onChange={state.changeView}
+          onOpenSearch={isSearching ? undefined : () => state.changeSearchText('')}
+        />
+      )}
+      {hasActiveParties && view === 'date' && (
+        <FilterBar
+          filterOptions={dueDateList.filterOptions}
+          today={today}
+          onChange={dueDateList.setFilterOptions}
+          onStartSelection={isSelectable ? selection.startSelection : undefined}
+        />
+      )}
+    </>
+  );
+}
+
+function ListEmptyState({ dashboard: { partyCounts, treeParties }, state }: Props): ReactNode {
+  const { filterOptions, setFilterOptions, isLoading } = state.dueDateList;
+  if (partyCounts.ALL === 0) return <NoPartiesState />;
+  if (partyCounts.ACTIVE === 0) return <NoActivePartiesState />;
+  if (treeParties.length === 0) {
+    return <NoMatchingPartiesState onCloseSearch={() => state.changeSearchText(null)} />;
+  }
+  if (isLoading) return null;
+  return (
+    <NoDueTasksState
+      filterOptions={filterOptions}
+      today={state.today}
+      onChange={setFilterOptions}
+    />
+  );
+}
+
+export function DashboardList({ dashboard, state }: Props): ReactNode {
+  const { listRef, today, view, partyTree, dueDateList, selection } = state;
+  const items: DashboardItem[] = view === 'party' ? partyTree.items : dueDateList.items;
+  const { mutate: completeTasks } = useCompleteTasks();
+  const completeTask = useCallback((taskId: TaskId) => completeTasks([taskId]), [completeTasks]);
+
+  function renderItem({ item }: { item: DashboardItem }): ReactElement {
+    return item.view === 'party' ? (
+      <PartyTreeRow
+        item={item}
+        today={today}
+        onExpand={partyTree.setExpansion}
+        onComplete={completeTask}
+      />
+    ) : (
+      <DueDateListRow
+        item={item}
+        today={today}
+        selection={selection}
+        onLoadNextPage={dueDateList.loadNextGroupPage}
+        onComplete={completeTask}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="dashboard-list"
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      renderItem={renderItem}
+      onEndReached={view === 'party' ? partyTree.loadNextPage : undefined}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, items.length > 0 && styles.toastClearance]}
+      ListHeaderComponent={<ListHeader dashboard={dashboard} state={state} />}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={<ListEmptyState dashboard={dashboard} state={state} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  toastClearance: { paddingBottom: TOAST_CLEARANCE },
+  header: { gap: spacing.md },
+});

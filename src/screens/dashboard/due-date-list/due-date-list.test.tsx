@@ -1,0 +1,144 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { addParty, createTestContext, findTask } from '../../../../test/factories';
+import { scrollListToIndex } from '../../../../test/list-scrolling';
+import { insertNumberedParties } from '../../../../test/numbered-parties';
+import { flushUpdates, pickDate, pressControl, renderApp } from '../../../../test/render-app';
+import { setWorkflowStatus } from '../../../services/tasks/edit-tasks';
+
+let context;
+
+beforeEach(async () => {
+  context = await createTestContext('2027-05-05T10:00');
+});
+
+describe('due date list', () => {
+  it('opens from the siren', async () => {
+    addParty(context);
+    context.clock.setNow('2027-05-13T10:00');
+    await renderApp(context);
+
+    await pressControl('1 return overdue or due today');
+
+    expect(screen.getByText('2 days late')).toBeOnTheScreen();
+  });
+
+  it('shows the chosen month', async () => {
+    addParty(context);
+    await renderApp(context, '/?view=date');
+
+    await pressControl('Due in: This month');
+    await pressControl('Jul 2027', 'radio');
+
+    expect(screen.getByText('Sun, 11 Jul · GSTR-1 · Jun 2027')).toBeOnTheScreen();
+  });
+
+  it('loads the rest of a group on request', async () => {
+    insertNumberedParties(context, 22);
+    await renderApp(context, '/?view=date');
+    await scrollListToIndex('dashboard-list', 15);
+
+    await pressControl('Show 2 more');
+
+    expect(screen.getByText('Party 00022')).toBeOnTheScreen();
+  });
+
+  it('mounts at most 60 rows at 10,000 parties', async () => {
+    insertNumberedParties(context, 10_000);
+    await renderApp(context, '/?view=date');
+    await scrollListToIndex('dashboard-list', 15);
+
+    await pressControl('Show 50 of 9,980 more');
+
+    expect(screen.getAllByText(/^Party \d+$/).length).toBeLessThanOrEqual(60);
+  });
+});
+
+describe('Select all for a deadline of 300 returns', () => {
+  beforeEach(async () => {
+    insertNumberedParties(context, 300);
+    await renderApp(context);
+    await pressControl('Tue, 11 May, GSTR-1, 300 left');
+    await pressControl(/^Select all 300/);
+  });
+
+  it('completes the tasks that are not loaded', async () => {
+    await pressControl('Mark 300 done');
+
+    expect(screen.getByText('300 of 300')).toBeOnTheScreen();
+  });
+
+  it('is reversed by one Undo', async () => {
+    await pressControl('Mark 300 done');
+    await pressControl('Undo');
+
+    expect(screen.getByText('0 of 300')).toBeOnTheScreen();
+  });
+});
+
+describe('a selection started by a long press on the GSTR-3B', () => {
+  let party;
+
+  beforeEach(async () => {
+    party = addParty(context);
+    const taskIds = [findTask(context, party, 'GSTR1 2027-04').id];
+    setWorkflowStatus(context, { taskIds, workflowStatus: 'READY' });
+    await renderApp(context, '/?view=date');
+    await fireEvent(screen.getByText('File GSTR-1 for Apr first'), 'longPress');
+    await flushUpdates();
+  });
+
+  it('marks the task not applicable', async () => {
+    await pressControl('More actions');
+    await pressControl('Not applicable');
+
+    expect(findTask(context, party, 'GSTR3B 2027-04').status).toBe('NOT_APPLICABLE');
+  });
+
+  it('sets the workflow status', async () => {
+    await pressControl('More actions');
+    await pressControl('Set progress');
+    await pressControl('Waiting', 'radio');
+
+    expect(findTask(context, party, 'GSTR3B 2027-04').workflowStatus).toBe('WAITING');
+  });
+
+  it('changes the due date', async () => {
+    await pressControl('More actions');
+    await pressControl('Change due date');
+    await pickDate('2027-05-27');
+
+    expect(screen.getByText('Thu, 27 May · GSTR-3B · Apr 2027')).toBeOnTheScreen();
+  });
+
+  it('requests documents from the party', async () => {
+    await pressControl('Message');
+    await pressControl('Open in Other app');
+
+    expect(context.linkOpener.sharedTexts).toEqual([expect.stringContaining('Ajanta Hardware')]);
+  });
+
+  it('does not act on the task once a filter hides it', async () => {
+    await pressControl(/Ready/, 'checkbox');
+    await pressControl('Progress: Any progress');
+    await pressControl('Ready', 'radio');
+
+    await pressControl('Mark 1 done');
+
+    expect(findTask(context, party, 'GSTR3B 2027-04').status).toBe('PENDING');
+  });
+
+  it('is kept when the write fails', async () => {
+    context.sqlite.failWrites();
+
+    await pressControl('Mark 1 done');
+
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  });
+
+  it('restores the tab bar when closed', async () => {
+    await pressControl('Close');
+
+    expect(screen.getByRole('tab', { name: 'History' })).toBeVisible();
+  });
+});

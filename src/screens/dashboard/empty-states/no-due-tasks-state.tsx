@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../components/buttons/button';
+import { EmptyState, IconIllustration } from '../../../components/display/empty-state';
+import { addMonths, toIsoMonth, type IsoDate } from '../../../domain/calendar/dates';
+import { formatMonth } from '../../../domain/formatting/date-formats';
+import { getRollingYearEndMonth } from '../../../domain/tasks/expected-tasks';
+import { WORKFLOW_STATUS_LABELS } from '../../../domain/tasks/task';
+import type { FilterOptions } from '../due-date-list/use-due-date-list';
+
+type Props = {
+  filterOptions: FilterOptions;
+  today: IsoDate;
+  onChange: (filterOptions: FilterOptions) => void;
+};
+
+export function NoDueTasksState({ filterOptions, today, onChange }: Props): ReactNode {
+  const { month, workflowStatus } = filterOptions;
+  if (workflowStatus) {
+    return (
+      <EmptyState
+        illustration={<IconIllustration icon="filter-outline" />}
+        title="No returns match"
+        message={`Nothing due in ${formatMonth(month)} is marked ${WORKFLOW_STATUS_LABELS[workflowStatus]}.`}
+      >
+        <Button
+          variant="tonal"
+          label="Show any progress"
+          onPress={() => onChange({ month, workflowStatus: null })}
+        />
+      </EmptyState>
+    );
+  }
+
+  const isLastMonth = month === getRollingYearEndMonth(today);
+  const suggestedMonth = isLastMonth ? toIsoMonth(today) : addMonths(month, 1);
+  return (
+    <EmptyState
+      illustration={<IconIllustration icon="check-all" tone="done" />}
+      title="Nothing left to file"
+      message={`No return is overdue or pending in ${formatMonth(month)}.`}
+    >
+      <Button
+        variant="tonal"
+        label={`Show ${formatMonth(suggestedMonth)}`}
+        onPress={() => onChange({ month: suggestedMonth, workflowStatus })}
+      />
+    </EmptyState>
+  );
+}

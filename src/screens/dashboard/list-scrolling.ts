@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { IsoDate } from '../../domain/calendar/dates';
+import type { DashboardListRef } from './dashboard-item';
+import type { DueDateItem } from './due-date-list/due-date-items';
+import type { DueDateList } from './due-date-list/use-due-date-list';
+
+/** Without `dueDate`, the target is the first group. */
+type ScrollTarget = { dueDate?: IsoDate };
+
+function findTargetIndex(items: DueDateItem[], { dueDate }: ScrollTarget): number {
+  return items.findIndex(
+    (item) => item.kind === 'GROUP_HEADER' && (!dueDate || item.group.dueDate === dueDate),
+  );
+}
+
+/** Returns a function that scrolls to a group as soon as the due date list has loaded it. */
+export function useScrollToGroup(
+  listRef: DashboardListRef,
+  { items, isLoading }: DueDateList,
+): (target: ScrollTarget) => void {
+  const isMotionReduced = useReducedMotion();
+  const [target, setTarget] = useState<ScrollTarget | null>(null);
+  const index = target && !isLoading ? findTargetIndex(items, target) : -1;
+
+  useEffect(() => {
+    if (index === -1) return;
+    void listRef.current
+      ?.scrollToIndex({ index, animated: !isMotionReduced })
+      .then(() => setTarget(null));
+  }, [index, isMotionReduced, listRef]);
+
+  return setTarget;
+}
+
+/** Scrolls the list's header out of view each time `isEnabled` becomes true. */
+export function useScrollPastHeader(listRef: DashboardListRef, isEnabled: boolean): void {
+  const isMotionReduced = useReducedMotion();
+  useEffect(() => {
+    const list = listRef.current;
+    if (!isEnabled || !list) return;
+
+    const offset = list.getFirstItemOffset();
+    if (list.getAbsoluteLastScrollOffset() < offset) {
+      list.scrollToOffset({ offset, animated: !isMotionReduced });
+    }
+  }, [isEnabled, isMotionReduced, listRef]);
+}

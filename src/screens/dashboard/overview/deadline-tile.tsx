@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
+
+import { Touchable } from '../../../components/buttons/touchable';
+import { AppText } from '../../../components/display/app-text';
+import { useColors } from '../../../theme/theme';
+import { radii, spacing, type ColorName } from '../../../theme/tokens';
+
+export type TileStatus = { label: string; color: ColorName };
+
+type Props = {
+  title: string;
+  titleSuffix?: string;
+  /** Replaces `title` and `titleSuffix` for screen readers. */
+  accessibleTitle?: string;
+  caption: string;
+  status: TileStatus;
+  isHighlighted?: boolean;
+  onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
+};
+
+export function DeadlineTile({
+  title,
+  titleSuffix,
+  accessibleTitle = title,
+  caption,
+  status,
+  isHighlighted = false,
+  onPress,
+  onLayout,
+}: Props): ReactNode {
+  const colors = useColors();
+  const borderColor = isHighlighted ? colors.primary : colors.surface;
+  return (
+    <Touchable
+      aria-label={`${accessibleTitle}, ${caption}, ${status.label}`}
+      onPress={() => onPress()}
+      onLayout={onLayout}
+      style={[styles.tile, { backgroundColor: colors.surface, borderColor }]}
+    >
+      <AppText variant="barTitle" weight="bold">
+        {title}
+        <AppText variant="chip" weight="regular" color="secondaryText">
+          {titleSuffix && ` ${titleSuffix}`}
+        </AppText>
+      </AppText>
+      <AppText variant="chip" weight="regular">
+        {caption}
+      </AppText>
+      <AppText variant="chip" color={status.color}>
+        {status.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 76,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 7,
+    borderWidth: 2,
+    borderRadius: radii.button,
+  },
+});

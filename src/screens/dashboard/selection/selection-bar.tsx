@@ -1,0 +1,63 @@
+import { useNavigation } from 'expo-router';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/buttons/button';
+import { BottomBar } from '../../../components/layout/bottom-bar';
+import { formatNumber } from '../../../domain/formatting/text-formats';
+import type { TaskId } from '../../../domain/tasks/task';
+import { useTaskPartyIds } from '../../../query-hooks/dashboard';
+import { DocumentRequestSheet } from '../../document-requests/document-request-sheet';
+
+type RequestSheetProps = { taskIds: TaskId[]; onDismiss: () => void };
+
+function SelectionRequestSheet(props: RequestSheetProps): ReactNode {
+  const partyIds = useTaskPartyIds(props.taskIds);
+  return partyIds && <DocumentRequestSheet {...props} partyIds={partyIds} />;
+}
+
+type Props = { taskIds: TaskId[]; onComplete: (taskIds: TaskId[]) => void };
+
+/** Replaces the tab bar while mounted. */
+export function SelectionBar({ taskIds, onComplete }: Props): ReactNode {
+  const navigation = useNavigation();
+  const [isRequestingDocuments, setIsRequestingDocuments] = useState(false);
+  const isEmpty = taskIds.length === 0;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: 'none' } });
+    return (): void => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation]);
+
+  return (
+    <BottomBar>
+      <View style={styles.buttons}>
+        <Button
+          icon="check"
+          label={isEmpty ? 'Mark done' : `Mark ${formatNumber(taskIds.length)} done`}
+          isDisabled={isEmpty}
+          onPress={() => onComplete(taskIds)}
+          style={styles.completeButton}
+        />
+        <Button
+          variant="tonal"
+          icon="message-text-outline"
+          label="Message"
+          isDisabled={isEmpty}
+          onPress={() => setIsRequestingDocuments(true)}
+        />
+      </View>
+      {isRequestingDocuments && (
+        <SelectionRequestSheet
+          taskIds={taskIds}
+          onDismiss={() => setIsRequestingDocuments(false)}
+        />
+      )}
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  completeButton: { flexGrow: 1 },
+});
