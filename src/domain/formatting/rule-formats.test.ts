@@ -5,7 +5,7 @@ describe('formatRuleSchedule', () => {
   it.each([
     ['GSTR1', ['11th of the next month', '13th of the month after the quarter']],
     ['GSTR3B', ['20th of the next month', '22nd or 24th of the month after the quarter']],
-    ['PMT06', ['25th of the next month, for a quarter’s first two months']],
+    ['PMT06', ['25th of the next month, for the first two months of each quarter']],
     ['GSTR9', ['31 December after the year']],
     ['LUT', ['31 March before the year']],
     [

@@ -3,7 +3,7 @@ import advancedFormat from 'dayjs/plugin/advancedFormat';
 import { compact, uniq } from 'es-toolkit';
 
 import type { IsoMonth } from '../calendar/dates';
-import { getPeriod } from '../calendar/periods';
+import { getFinancialYearStartYear, getPeriod } from '../calendar/periods';
 import type { DealerType, FilingScheme } from '../parties/filing-profiles';
 import { STATES, type StateCode } from '../parties/states';
 import {
@@ -11,7 +11,7 @@ import {
   RULES_AS_OF_MONTH,
   type DueDateRule,
 } from '../returns/due-date-rules';
-import { formatPeriod } from './date-formats';
+import { formatFinancialYear } from './date-formats';
 
 dayjs.extend(advancedFormat);
 
@@ -59,16 +59,16 @@ function formatDueMonth({ periodKind, dueMonthOffset }: DueDateRule): string {
   return periodKind === 'MONTH' ? 'of the next month' : 'of the month after the quarter';
 }
 
-function formatFinancialYear(month: IsoMonth): string {
-  return formatPeriod(getPeriod('FINANCIAL_YEAR', month).label);
+function formatFinancialYearOf(month: IsoMonth): string {
+  return formatFinancialYear(getFinancialYearStartYear(month));
 }
 
 /** "11th of the next month" or "30 April after the year, up to FY 2023-24" */
 export function formatRuleSchedule(rule: DueDateRule): string {
   return compact([
     `${formatRuleDate(rule)} ${formatDueMonth(rule)}`,
-    rule.isQuarterEndExcluded && 'for a quarter’s first two months',
-    rule.validFromMonth && `from ${formatFinancialYear(rule.validFromMonth)}`,
-    rule.validUntilMonth && `up to ${formatFinancialYear(rule.validUntilMonth)}`,
+    rule.isQuarterEndExcluded && 'for the first two months of each quarter',
+    rule.validFromMonth && `from ${formatFinancialYearOf(rule.validFromMonth)}`,
+    rule.validUntilMonth && `up to ${formatFinancialYearOf(rule.validUntilMonth)}`,
   ]).join(', ');
 }

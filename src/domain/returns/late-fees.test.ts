@@ -126,7 +126,7 @@ describe('formatFeeCalculation', () => {
   it.each([
     ['9 days × ₹50, up to ₹2,000', ['GSTR1', 9, 'UP_TO_1_5_CRORE', false]],
     ['1 day × ₹20, up to ₹500', ['GSTR1', 1, null, true]],
-    ['61 days × ₹50, capped at ₹2,000 to ₹10,000 by turnover', ['GSTR1', 61, null, false]],
+    ['61 days × ₹50, capped at ₹2,000 to ₹10,000', ['GSTR1', 61, null, false]],
     ['A nil return carries no late fee', ['GSTR7', 3, null, true]],
   ])('returns "%s"', (expectedText, estimateArguments) => {
     expect(formatFeeCalculation(estimateOverdueFee(...estimateArguments))).toBe(expectedText);

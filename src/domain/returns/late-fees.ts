@@ -117,10 +117,10 @@ export function formatAmountRange({ minimum, maximum }: AmountRange): string {
   return `${formatRupees(minimum)} to ${formatRupees(maximum)}`;
 }
 
-/** "up to ₹2,000" or "capped at ₹2,000 to ₹10,000 by turnover" */
+/** "up to ₹2,000" or "capped at ₹2,000 to ₹10,000" */
 function formatFeeLimit(limit: AmountRange): string {
   if (limit.minimum === limit.maximum) return `up to ${formatRupees(limit.maximum)}`;
-  return `capped at ${formatAmountRange(limit)} by turnover`;
+  return `capped at ${formatAmountRange(limit)}`;
 }
 
 /** "9 days × ₹50, up to ₹2,000" */
@@ -132,5 +132,6 @@ export function formatFeeCalculation({ daysLate, dailyFee, limit }: LateFeeEstim
 /** "₹20 a day, up to ₹500" */
 export function formatFeeRate(rate: LateFeeRate): string {
   if (rate.dailyFee === 0) return 'no fee';
-  return `${formatRupees(rate.dailyFee)} a day, ${formatFeeLimit(getFeeLimit(rate, null))}`;
+  const rateText = `${formatRupees(rate.dailyFee)} a day, ${formatFeeLimit(getFeeLimit(rate, null))}`;
+  return rate.limit === 'BY_TURNOVER' ? `${rateText} by last year’s turnover` : rateText;
 }

@@ -1,7 +1,13 @@
 import { orderBy, uniq } from 'es-toolkit';
 
 import { addMonths, toIsoMonth, type IsoDate } from '../calendar/dates';
-import { parsePeriodLabel, type PeriodKind, type PeriodLabel } from '../calendar/periods';
+import {
+  getPeriod,
+  parsePeriodLabel,
+  type Period,
+  type PeriodKind,
+  type PeriodLabel,
+} from '../calendar/periods';
 import { STATES } from '../parties/states';
 import type { ReturnKey } from '../tasks/task';
 import {
@@ -43,4 +49,18 @@ export function listRecentPeriodLabels(returnType: GstReturnType, today: IsoDate
     ),
   );
   return orderBy(periods, ['endMonth', 'startMonth'], ['desc', 'desc']).map(({ label }) => label);
+}
+
+/**
+ * For a return that is filed both monthly and quarterly, returns the period of the other frequency
+ * that ends in the same month.
+ */
+export function findOtherFrequencyPeriod({
+  returnType,
+  periodLabel,
+}: ReturnKey): Period | undefined {
+  const { kind, endMonth } = parsePeriodLabel(periodLabel);
+  const otherPeriod = getPeriod(kind === 'MONTH' ? 'QUARTER' : 'MONTH', endMonth);
+  const hasRule = listStatutoryDueDates({ returnType, periodLabel: otherPeriod.label }).length > 0;
+  return hasRule && otherPeriod.endMonth === endMonth ? otherPeriod : undefined;
 }

@@ -17,7 +17,7 @@ export function DocumentRequestPreview({ request }: { request: DocumentRequest }
   const { party, message } = request;
   const { messageLanguage } = useSettings();
   const saveSettings = useSaveSettings();
-  const contactDetails = compact([party.mobileNumber, party.email]).join(' · ');
+  const contactDetails = compact([party.mobileNumber, party.email]).join('\n');
 
   return (
     <>
@@ -25,7 +25,7 @@ export function DocumentRequestPreview({ request }: { request: DocumentRequest }
         <ListRow
           leading={<PartyAvatar name={party.name} />}
           title={party.name}
-          subtitle={contactDetails || 'No number saved. You pick the contact next.'}
+          subtitle={contactDetails || 'No number saved'}
           trailingControl={
             party.mobileNumber === null && (
               <TextButton

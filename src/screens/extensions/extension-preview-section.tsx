@@ -5,9 +5,11 @@ import { IconTile } from '../../components/display/icon-tile';
 import { RowCard } from '../../components/layout/card';
 import { ListRow } from '../../components/layout/list-row';
 import { Section } from '../../components/layout/section-header';
+import { formatPeriod } from '../../domain/formatting/date-formats';
 import { formatCount, formatNumber } from '../../domain/formatting/text-formats';
 import { extensionValuesSchema } from '../../domain/returns/extension-schema';
 import type { ExtensionValues } from '../../domain/returns/extensions';
+import { findOtherFrequencyPeriod } from '../../domain/returns/statutory-dates';
 import { useExtensionPreview } from '../../query-hooks/extensions';
 import type { SaveExtensionInput } from '../../services/extensions/save-extension';
 
@@ -17,13 +19,23 @@ function PreviewCard({ input }: { input: SaveExtensionInput }): ReactNode {
 
   const { movedTaskCount, closedTaskCount, addedTaskCount, editedTaskCount, missingStateCount } =
     preview;
+  const otherPeriod = findOtherFrequencyPeriod(input.values);
   return (
     <RowCard>
-      <ListRow
-        leading={<IconTile icon="calendar-arrow-right" />}
-        title={`${formatCount(movedTaskCount, 'return gets', 'returns get')} this date`}
-        subtitle={`${formatNumber(movedTaskCount - closedTaskCount)} pending, ${formatNumber(closedTaskCount)} already closed`}
-      />
+      {movedTaskCount + addedTaskCount === 0 && (
+        <ListRow
+          leading={<IconTile icon="calendar-blank-outline" tone="neutral" />}
+          title="No return gets this date yet"
+          subtitle="It will also apply to parties added later"
+        />
+      )}
+      {movedTaskCount > 0 && (
+        <ListRow
+          leading={<IconTile icon="calendar-arrow-right" />}
+          title={`${formatCount(movedTaskCount, 'return gets', 'returns get')} this date`}
+          subtitle={`${formatNumber(movedTaskCount - closedTaskCount)} pending, ${formatNumber(closedTaskCount)} already closed`}
+        />
+      )}
       {addedTaskCount > 0 && (
         <ListRow
           leading={<IconTile icon="plus" />}
@@ -43,6 +55,13 @@ function PreviewCard({ input }: { input: SaveExtensionInput }): ReactNode {
           leading={<IconTile icon="map-marker-question-outline" tone="dueToday" />}
           title={`${formatCount(missingStateCount, 'party has', 'parties have')} no state`}
           subtitle="Add a GSTIN or state to include them"
+        />
+      )}
+      {otherPeriod && (
+        <ListRow
+          leading={<IconTile icon="information-outline" tone="neutral" />}
+          title={`${otherPeriod.kind === 'MONTH' ? 'Monthly' : 'Quarterly'} filers are not included`}
+          subtitle={`${formatPeriod(otherPeriod.label)} needs its own extension`}
         />
       )}
     </RowCard>

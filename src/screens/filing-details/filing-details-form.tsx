@@ -72,7 +72,7 @@ export function FilingDetailsForm({ task, party }: Props): ReactNode {
         control={control}
         name="arn"
         label="ARN (optional)"
-        helperText="The reference number on the portal’s acknowledgement"
+        helperText="From the portal’s acknowledgement"
         warning={formState.touchedFields.arn ? findArnWarning(arn) : undefined}
         autoCapitalize="characters"
         autoCorrect={false}

@@ -49,7 +49,7 @@ export function ChangeDueDateButton({ task, partyName }: Props): ReactNode {
       )}
       {laterDate !== null && (
         <ActionSheet
-          title={`Move to ${formatDate(laterDate)} for`}
+          title={`Move to ${formatDate(laterDate)} for…`}
           onDismiss={() => setLaterDate(null)}
           actions={[
             {

@@ -34,7 +34,7 @@ export function ClosedTaskRecord({ task }: { task: Task }): ReactNode {
         tone="neutral"
         icon="broom"
         title="Auto-prune erased the details"
-        message={`This return was closed more than ${RETENTION_DAY_COUNT} days ago. Only its status is kept, and it cannot be changed.`}
+        message={`It was closed over ${RETENTION_DAY_COUNT} days ago. Its status is kept and cannot be changed.`}
       />
     );
   }

@@ -14,7 +14,7 @@ export function MissingTaskScreen(): ReactNode {
         <EmptyState
           illustration={<IconIllustration icon="file-remove-outline" tone="neutral" />}
           title="This return was removed"
-          message="Its party was deleted, or no longer files this return."
+          message="Its party was deleted, or no longer files it."
         >
           <Button label="Go to Dashboard" onPress={() => router.dismissTo('/')} />
         </EmptyState>

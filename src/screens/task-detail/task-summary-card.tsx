@@ -7,9 +7,10 @@ import { RowCard } from '../../components/layout/card';
 import { ListRow } from '../../components/layout/list-row';
 import { PartyAvatar } from '../../components/parties/party-avatar';
 import { PartyCaption } from '../../components/parties/party-caption';
-import type { IsoDate } from '../../domain/calendar/dates';
+import { countDaysBetween, type IsoDate } from '../../domain/calendar/dates';
 import { formatLongDate, formatShortDate } from '../../domain/formatting/date-formats';
 import { formatExtensionDetails } from '../../domain/formatting/return-formats';
+import { formatCount } from '../../domain/formatting/text-formats';
 import { findState } from '../../domain/parties/states';
 import { getOfficialDueDate } from '../../domain/returns/extensions';
 import { useSetEditedDueDate } from '../../query-hooks/task-edits';
@@ -22,6 +23,7 @@ type Props = { detail: TaskDetail; today: IsoDate };
 export function TaskSummaryCard({ detail: { task, party, extension }, today }: Props): ReactNode {
   const setEditedDueDate = useSetEditedDueDate();
   const isPending = task.status === 'PENDING';
+  const daysLeft = countDaysBetween(today, task.dueDate);
   const resetButton = (
     <TextButton
       label="Reset"
@@ -48,7 +50,7 @@ export function TaskSummaryCard({ detail: { task, party, extension }, today }: P
       <ListRow
         leading={<IconTile icon="calendar" />}
         title={formatLongDate(task.dueDate)}
-        subtitle="Due date"
+        subtitle={isPending && daysLeft > 0 ? `Due in ${formatCount(daysLeft, 'day')}` : 'Due date'}
         trailingControl={isPending && <ChangeDueDateButton task={task} partyName={party.name} />}
       />
       {task.editedDueDate !== null && (
