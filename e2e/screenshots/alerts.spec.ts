@@ -2,6 +2,18 @@ import { expect, test } from '@playwright/test';
 
 import { captureState, clickControl, openScenario } from '../preview';
 
+/** Sends touch events, because a browser ends a mouse drag with a click. */
+async function swipeLeft(page, locator) {
+  const { x, y } = await locator.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await sendTouch('touchStart', [{ x: x + 200, y }]);
+  for (const offset of [170, 140, 110, 80, 50])
+    await sendTouch('touchMove', [{ x: x + offset, y }]);
+  await sendTouch('touchEnd', []);
+}
+
 test('onboarding', async ({ page }) => {
   await openScenario(page, 'fresh-install');
   await captureState(page, 'onboarding-explanation');
@@ -35,11 +47,7 @@ test('reminders without permission', async ({ page }) => {
 test('reminder list', async ({ page }) => {
   await openScenario(page, 'practice', '/reminders');
   await captureState(page, 'reminders-list');
-  const { x, y } = await page.getByText('Get OTP for filing').boundingBox();
-  await page.mouse.move(x + 200, y);
-  await page.mouse.down();
-  await page.mouse.move(x + 60, y, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page, page.getByText('Get OTP for filing'));
   await captureState(page, 'reminders-swipe');
   await clickControl(page, 'Delete Get OTP for filing');
   await expect(page.getByText('Reminder deleted')).toBeVisible();
@@ -75,4 +83,21 @@ test('paused reminder', async ({ page }) => {
 test('deleted reminder', async ({ page }) => {
   await openScenario(page, 'empty', '/reminder/deleted');
   await captureState(page, 'reminder-not-found');
+});
+
+test('alert offer', async ({ page }) => {
+  await openScenario(page, 'fresh-install');
+  await clickControl(page, 'Allow notifications');
+  await page.getByText('Turn on exact timing').waitFor();
+  await clickControl(page, 'Not now');
+  await clickControl(page, 'Add party');
+  await page.getByLabel('Name', { exact: true }).fill('Malabar Tiles');
+  await clickControl(page, 'Save');
+  await clickControl(page, 'Back');
+  await captureState(page, 'alert-offer');
+  await clickControl(page, 'Turn both on');
+  await clickControl(page, 'Settings', 'tab');
+  await clickControl(page, /^Early warning/);
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await captureState(page, 'settings-early-warning');
 });

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { difference, sortBy } from 'es-toolkit';
+import { compact, difference, sortBy } from 'es-toolkit';
 
 import type { IsoInstant } from '../calendar/dates';
 import type { LinkedReminder } from '../reminders/reminder';
@@ -67,10 +67,11 @@ export function buildNotificationPlan({
   const plan = requestsByPriority.slice(0, capacity - 1);
   const [firstOmittedRequest] = sortByFireTime(requestsByPriority.slice(plan.length));
   const lastBriefing = briefings.at(-1);
-  if (firstOmittedRequest) {
-    plan.push(buildExpiryNotice(getTimeBefore(firstOmittedRequest.fireAt, now)));
-  } else if (lastBriefing) {
-    plan.push(buildExpiryNotice(dayjs(lastBriefing.fireAt).add(1, 'day').toISOString()));
-  }
+  // A repeating reminder can outlast the briefings, so the earlier of the two ends applies.
+  const [expiryTime] = compact([
+    firstOmittedRequest && getTimeBefore(firstOmittedRequest.fireAt, now),
+    lastBriefing && dayjs(lastBriefing.fireAt).add(1, 'day').toISOString(),
+  ]).sort();
+  if (expiryTime) plan.push(buildExpiryNotice(expiryTime));
   return sortByFireTime(plan);
 }

@@ -10,6 +10,7 @@ import { isReminderPaused, type ListedReminder, type Reminder } from './reminder
 dayjs.extend(advancedFormat);
 
 const SHORTEST_MONTH_DAY_COUNT = 28;
+const NON_BREAKING_HYPHEN = '\u2011';
 
 /** "Today, 4:00 pm" or "Mon, 25 Jan, 10:00 am" */
 export function formatFireTime(fireAt: IsoInstant, today: IsoDate): string {
@@ -45,7 +46,8 @@ export function formatReminderState(reminder: ListedReminder): string | null {
 /** Returns a line for the party and task, then a line for the state, omitting an empty one. */
 export function formatReminderCaption(reminder: ListedReminder, today: IsoDate): string {
   const { partyName, task, nextFireAt, fireAt } = reminder;
-  const linkParts = [partyName, task && RETURN_TYPE_LABELS[task.returnType]];
+  const returnName = task && RETURN_TYPE_LABELS[task.returnType].replace('-', NON_BREAKING_HYPHEN);
+  const linkParts = [partyName, returnName];
   const stateParts =
     nextFireAt === null
       ? [formatRelativeDate(toIsoDate(fireAt), today)]

@@ -50,9 +50,7 @@ export function UpcomingRequests({
         )}
       </RowCard>
       {hiddenRowCount > 0 && (
-        <FieldMessage
-          helperText={`And ${formatCount(hiddenRowCount, 'later alert')}. Opening the app sets the next ones.`}
-        />
+        <FieldMessage helperText={`And ${formatCount(hiddenRowCount, 'later alert')}`} />
       )}
     </Section>
   );

@@ -7,7 +7,7 @@ import { Icon } from '../../components/display/icon';
 export function AlertsOffIcon(): ReactNode {
   return (
     <View accessible role="img" aria-label="Will not ring: alerts are off">
-      <Icon name="alert-outline" color="dueToday" size={20} />
+      <Icon name="alert" color="dueToday" size={18} />
     </View>
   );
 }

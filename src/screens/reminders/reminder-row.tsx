@@ -10,6 +10,7 @@ import { formatTime } from '../../domain/formatting/date-formats';
 import { isReminderScheduled, type ListedReminder } from '../../domain/reminders/reminder';
 import { formatReminderCaption } from '../../domain/reminders/reminder-formats';
 import type { ReminderToggle } from '../../services/reminders';
+import { spacing } from '../../theme/tokens';
 import { AlertsOffIcon } from './alerts-off-icon';
 import { SwipeToDelete } from './swipe-to-delete';
 
@@ -44,12 +45,14 @@ export const ReminderRow = memo(function ReminderRow({
             <AppText variant="barTitle" color={color}>
               {clockTime}
             </AppText>
-            <AppText variant="caption" color="secondaryText">
-              {meridiem}
-            </AppText>
+            <View style={styles.meridiem}>
+              <AppText variant="caption" color="secondaryText">
+                {meridiem}
+              </AppText>
+              {isScheduled && isBlocked && <AlertsOffIcon />}
+            </View>
           </View>
         }
-        trailing={isScheduled && isBlocked && <AlertsOffIcon />}
         trailingControl={
           nextFireAt !== null && (
             <Switch
@@ -67,4 +70,5 @@ export const ReminderRow = memo(function ReminderRow({
 
 const styles = StyleSheet.create({
   time: { minWidth: 50 },
+  meridiem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -10,7 +10,7 @@ export const TEST_NOTIFICATION_DELAY_SECONDS = 10;
 export type NotificationSchedule = {
   /** The future briefings and reminders, ordered by time. */
   requests: NotificationRequest[];
-  /** The date of the last request, or that of the expiry notice when it is earlier. */
+  /** No request is missing before this date. */
   endDate: IsoDate | null;
 };
 
@@ -22,9 +22,9 @@ export async function getNotificationSchedule(
   const now = getCurrentInstant(context);
   const futureRequests = sortByFireTime(pendingRequests.filter(({ fireAt }) => fireAt > now));
   const requests = futureRequests.filter(({ kind }) => kind === 'BRIEFING' || kind === 'REMINDER');
-  const endRequest = futureRequests.find(
-    (request) => request.kind === 'SCHEDULE_EXPIRY' || request === requests.at(-1),
-  );
+  const notice = futureRequests.find(({ kind }) => kind === 'SCHEDULE_EXPIRY');
+  const requestsBeforeNotice = requests.filter(({ fireAt }) => !notice || fireAt <= notice.fireAt);
+  const endRequest = requestsBeforeNotice.at(-1) ?? notice;
   return { requests, endDate: endRequest ? toIsoDate(endRequest.fireAt) : null };
 }
 
