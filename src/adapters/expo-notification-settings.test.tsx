@@ -4,6 +4,11 @@ import { Linking, Platform } from 'react-native';
 
 import { createExpoNotificationSettings } from './expo-notification-settings';
 
+// jest-expo has no mock of the native modules that exist only on Android.
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  return { ...expo, requireNativeModule: (name) => expo.requireOptionalNativeModule(name) ?? {} };
+});
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'com.example.gst' } } }));
 jest.mock('expo-intent-launcher', () => ({
   ...jest.requireActual('expo-intent-launcher'),

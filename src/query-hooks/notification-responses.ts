@@ -14,11 +14,11 @@ import { useAppContext } from './app-context';
 import { useCompleteTasks } from './task-edits';
 import { useServiceMutation } from './use-service-mutation';
 
-const DUE_TASKS_PATH = '/?view=date';
-
-function openDueTasks(): void {
-  if (router.canDismiss()) router.dismissTo(DUE_TASKS_PATH);
-  else router.navigate(DUE_TASKS_PATH);
+/** A new `notificationId` makes the Dashboard reset its search, filter and scroll position. */
+function openDueTasks(notificationId: string): void {
+  const href = { pathname: '/', params: { view: 'date', notificationId } };
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
 }
 
 function getTargetPath({ id, partyId, taskId }: Reminder): string {
@@ -51,7 +51,7 @@ export function useNotificationResponses(): void {
   }
 
   const applyResponse = useEffectEvent(({ request, action }: NotificationResponse): void => {
-    if (request.kind === 'BRIEFING') openDueTasks();
+    if (request.kind === 'BRIEFING') openDueTasks(request.id);
     if (request.kind === 'REMINDER') applyReminderAction(request, action);
   });
 

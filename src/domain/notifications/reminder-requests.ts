@@ -7,47 +7,50 @@ import { isReminderActive, type LinkedReminder } from '../reminders/reminder';
 import { getNextFireTime } from '../reminders/reminder-times';
 import type { ReminderRequest } from './notification';
 
-type Occurrence = { reminder: LinkedReminder; fireAt: IsoInstant; timestamp: number };
-
-function findOccurrence(reminder: LinkedReminder, after: IsoInstant): Occurrence | null {
-  const fireAt = getNextFireTime(reminder, after);
-  return fireAt === null ? null : { reminder, fireAt, timestamp: Date.parse(fireAt) };
-}
-
-function findSuccessor({ reminder, fireAt }: Occurrence): Occurrence | null {
-  return findOccurrence(reminder, fireAt);
-}
-
-/** Merges the unbounded series that follow `occurrences` by time, stopping at `maxCount`. */
-function listLaterOccurrences(occurrences: Occurrence[], maxCount: number): Occurrence[] {
-  const candidates = new Set(compact(occurrences.map(findSuccessor)));
-  const laterOccurrences: Occurrence[] = [];
-  while (laterOccurrences.length < maxCount) {
-    const earliest = minBy([...candidates], ({ timestamp }) => timestamp);
-    if (!earliest) break;
-    laterOccurrences.push(earliest);
-    candidates.delete(earliest);
-    const successor = findSuccessor(earliest);
-    if (successor) candidates.add(successor);
-  }
-  return laterOccurrences;
-}
+/** `timestamp` is `request.fireAt` in epoch milliseconds. */
+type Occurrence = { reminder: LinkedReminder; request: ReminderRequest; timestamp: number };
 
 function formatBody({ partyName, task }: LinkedReminder): string {
   if (!task) return partyName ?? 'Reminder';
   return `${partyName} · ${formatReturn(task)}, due ${formatDate(task.dueDate)}`;
 }
 
-function buildRequest({ reminder, fireAt }: Occurrence): ReminderRequest {
-  return {
+function findOccurrence(
+  reminder: LinkedReminder,
+  body: string,
+  after: IsoInstant,
+): Occurrence | null {
+  const fireAt = getNextFireTime(reminder, after);
+  if (fireAt === null) return null;
+  const request: ReminderRequest = {
     id: `reminder:${reminder.id}:${fireAt}`,
     kind: 'REMINDER',
     fireAt,
     title: reminder.title,
-    body: formatBody(reminder),
+    body,
     reminderId: reminder.id,
     taskId: reminder.taskId,
   };
+  return { reminder, request, timestamp: Date.parse(fireAt) };
+}
+
+function findSuccessor({ reminder, request }: Occurrence): Occurrence | null {
+  return findOccurrence(reminder, request.body, request.fireAt);
+}
+
+/** Merges the unbounded series that follow `occurrences` by time, stopping at `maxCount`. */
+function listLaterRequests(occurrences: Occurrence[], maxCount: number): ReminderRequest[] {
+  const candidates = new Set(compact(occurrences.map(findSuccessor)));
+  const requests: ReminderRequest[] = [];
+  while (requests.length < maxCount) {
+    const earliest = minBy([...candidates], ({ timestamp }) => timestamp);
+    if (!earliest) break;
+    requests.push(earliest.request);
+    candidates.delete(earliest);
+    const successor = findSuccessor(earliest);
+    if (successor) candidates.add(successor);
+  }
+  return requests;
 }
 
 /** Returns each active reminder's next request and up to `maxLaterCount` later ones, by time. */
@@ -56,11 +59,11 @@ export function buildReminderRequests(
   now: IsoInstant,
   maxLaterCount: number,
 ): { nextRequests: ReminderRequest[]; laterRequests: ReminderRequest[] } {
-  const nextOccurrences = compact(
-    reminders.filter(isReminderActive).map((reminder) => findOccurrence(reminder, now)),
-  );
+  const nextOccurrences = reminders
+    .filter(isReminderActive)
+    .flatMap((reminder) => findOccurrence(reminder, formatBody(reminder), now) ?? []);
   return {
-    nextRequests: sortBy(nextOccurrences, ['timestamp']).map(buildRequest),
-    laterRequests: listLaterOccurrences(nextOccurrences, maxLaterCount).map(buildRequest),
+    nextRequests: sortBy(nextOccurrences, ['timestamp']).map(({ request }) => request),
+    laterRequests: listLaterRequests(nextOccurrences, maxLaterCount),
   };
 }

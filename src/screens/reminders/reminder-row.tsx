@@ -62,6 +62,10 @@ export const ReminderRow = memo(function ReminderRow({
             />
           )
         }
+        accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === 'delete') onDelete(id);
+        }}
         onPress={() => router.navigate(`/reminder/${id}`)}
       />
     </SwipeToDelete>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { addParty, createTestContext, findTask } from '../../../test/factories';
@@ -35,7 +35,10 @@ describe('reminder list', () => {
 
   it('restores a deleted reminder on Undo', async () => {
     await renderApp(context, '/reminders');
-    await pressControl('Delete Collect bills');
+    await fireEvent(screen.getByText('Collect bills'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'delete' },
+    });
+    await flushUpdates();
     expect(screen.getByText('No reminders yet')).toBeOnTheScreen();
 
     await pressControl('Undo');
@@ -109,7 +112,7 @@ describe('reminder form', () => {
     await pressControl(/^Return/);
     await pressControl(/Ajanta Hardware/, 'radio');
     await enterText('Search return or month', 'gstr3b june');
-    await pressControl(/^GSTR/, 'radio');
+    await pressControl(/GSTR/, 'radio');
 
     expect(screen.getByLabelText('Return (optional): GSTR-3B for Jun 2027')).toBeOnTheScreen();
   });
