@@ -101,3 +101,16 @@ test('alert offer', async ({ page }) => {
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureState(page, 'settings-early-warning');
 });
+
+test('renewal progress', async ({ page }) => {
+  await openScenario(page, 'thousand-parties');
+  await page.getByRole('radio', { name: 'By party' }).waitFor();
+  await page.evaluate(() => {
+    // Renewal starts after a paint, so the dialog stays open while no animation frame runs.
+    window.requestAnimationFrame = () => 0;
+    window.fakes.clock.setNow('2027-02-01T08:00');
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureState(page, 'renewal-progress');
+});

@@ -4,11 +4,7 @@ import { Platform } from 'react-native';
 
 import { expoNotificationScheduler } from './expo-notification-scheduler';
 
-// jest-expo has no mock of the native modules that exist only on Android.
-jest.mock('expo', () => {
-  const expo = jest.requireActual('expo');
-  return { ...expo, requireNativeModule: (name) => expo.requireOptionalNativeModule(name) ?? {} };
-});
+jest.mock('expo', () => jest.requireActual('../../test/setup/expo-module-mock'));
 // Scheduling runs the library's own JavaScript, down to jest-expo's mock of the native module.
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),

@@ -1,14 +1,15 @@
 import { startActivityAsync } from 'expo-intent-launcher';
-import * as Notifications from 'expo-notifications';
+import {
+  AndroidImportance,
+  getExactAlarmPermissionsAsync,
+  getNotificationChannelsAsync,
+  getPermissionsAsync,
+} from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { createExpoNotificationSettings } from './expo-notification-settings';
 
-// jest-expo has no mock of the native modules that exist only on Android.
-jest.mock('expo', () => {
-  const expo = jest.requireActual('expo');
-  return { ...expo, requireNativeModule: (name) => expo.requireOptionalNativeModule(name) ?? {} };
-});
+jest.mock('expo', () => jest.requireActual('../../test/setup/expo-module-mock'));
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'com.example.gst' } } }));
 jest.mock('expo-intent-launcher', () => ({
   ...jest.requireActual('expo-intent-launcher'),
@@ -39,22 +40,22 @@ describe('getStatus', () => {
     [{ granted: false, status: 'denied', canAskAgain: true }, 'REQUESTABLE'],
     [{ granted: false, status: 'denied', canAskAgain: false }, 'DENIED'],
   ])('reports %j as %s', async (response, expected) => {
-    Notifications.getPermissionsAsync.mockResolvedValueOnce(response);
+    getPermissionsAsync.mockResolvedValueOnce(response);
 
     expect((await createSettings(Platform.OS).getStatus()).permission).toBe(expected);
   });
 
   it('reports a channel with importance NONE as blocked', async () => {
-    Notifications.getNotificationChannelsAsync.mockResolvedValueOnce([
-      { id: 'BRIEFINGS', importance: Notifications.AndroidImportance.LOW },
-      { id: 'REMINDERS', importance: Notifications.AndroidImportance.NONE },
+    getNotificationChannelsAsync.mockResolvedValueOnce([
+      { id: 'BRIEFINGS', importance: AndroidImportance.LOW },
+      { id: 'REMINDERS', importance: AndroidImportance.NONE },
     ]);
 
     expect((await createSettings('android').getStatus()).blockedChannels).toEqual(['REMINDERS']);
   });
 
   it('reports a missing exact alarm permission', async () => {
-    Notifications.getExactAlarmPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    getExactAlarmPermissionsAsync.mockResolvedValueOnce({ granted: false });
 
     expect((await createSettings('android').getStatus()).isExactAlarmAllowed).toBe(false);
   });

@@ -8,8 +8,8 @@ import type {
   NotificationResponse,
   ReminderRequest,
 } from '../domain/notifications/notification';
-import type { Reminder } from '../domain/reminders/reminder';
-import { findReminder, snoozeReminder } from '../services/reminders';
+import { isReminderPaused, type Reminder } from '../domain/reminders/reminder';
+import { listReminders, snoozeReminder } from '../services/reminders';
 import { useAppContext } from './app-context';
 import { useCompleteTasks } from './task-edits';
 import { useServiceMutation } from './use-service-mutation';
@@ -35,9 +35,9 @@ export function useNotificationResponses(): void {
   });
 
   function applyReminderAction(request: ReminderRequest, action: NotificationAction): void {
-    const reminder = findReminder(context, request.reminderId);
+    const reminder = listReminders(context).find(({ id }) => id === request.reminderId);
     if (!reminder) return router.push(`/reminder/${request.reminderId}`);
-    if (action === 'SNOOZE') return snooze.mutate(reminder.id);
+    if (action === 'SNOOZE' && !isReminderPaused(reminder)) return snooze.mutate(reminder.id);
 
     // The reminder may have been linked to another task since the notification was shown.
     if (

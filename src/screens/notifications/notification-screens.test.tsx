@@ -102,7 +102,7 @@ describe('alert settings', () => {
 
   it('shows an early warning as the next briefing', async () => {
     await pressControl(/Early warning/);
-    await pressControl('1 day before', 'radio');
+    await pressControl(/1 day before/, 'radio');
 
     expect(screen.getByText('Next briefing: Mon, 10 May, 9:00 am')).toBeOnTheScreen();
   });
