@@ -62,7 +62,7 @@ it('check 11: deleting a party removes everything that belongs to it', async () 
   expect(await listPendingRequests(context, 'REMINDER')).toHaveLength(1);
 
   await pressControl('More actions');
-  await pressControl('Delete party');
+  await pressControl(/Delete party/);
   await pressControl('Delete');
 
   expect(listPartyTasks(context, party.id)).toEqual([]);

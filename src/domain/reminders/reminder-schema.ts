@@ -5,7 +5,7 @@ import { REMINDER_REPEATS, type ReminderValues } from './reminder';
 
 const MAX_TITLE_LENGTH = 100;
 
-export const reminderTitleSchema = Joi.string()
+const titleSchema = Joi.string()
   .trim()
   .max(MAX_TITLE_LENGTH)
   .required()
@@ -33,7 +33,7 @@ export function createReminderValuesSchema({
   };
 
   return Joi.object<ReminderValues, true>({
-    title: reminderTitleSchema,
+    title: titleSchema,
     partyId: Joi.string().allow(null).required(),
     taskId: Joi.number().integer().allow(null).required(),
     fireAt: Joi.string().required().custom(validateFireTime),

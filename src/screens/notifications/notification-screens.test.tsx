@@ -95,7 +95,7 @@ describe('alert settings', () => {
   });
 
   it('cancels the briefings when they are switched off', async () => {
-    await pressControl('Morning briefing', 'switch');
+    await pressControl(/Morning briefing/, 'switch');
 
     expect(await listPendingRequests(context, 'BRIEFING')).toEqual([]);
   });

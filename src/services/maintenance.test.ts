@@ -1,6 +1,6 @@
-import { addParty, createTestContext } from '../../../test/factories';
-import { getFireTimes, listPendingRequests } from '../../../test/notification-factories';
-import { runBackgroundMaintenance, runForceCheck, runMaintenance } from '../maintenance';
+import { addParty, createTestContext } from '../../test/factories';
+import { getFireTimes, listPendingRequests } from '../../test/notification-factories';
+import { runBackgroundMaintenance, runForceCheck, runMaintenance } from './maintenance';
 
 let context;
 
