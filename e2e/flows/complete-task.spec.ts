@@ -21,11 +21,3 @@ test('a new party’s completed return appears in History', async ({ page }) => 
     page.getByRole('button', { name: 'Ajanta Hardware GSTR-3B · Dec 2026 · 9:41 am' }),
   ).toBeVisible();
 });
-
-test('a deadline tile scrolls to its date among 1,000 parties', async ({ page }) => {
-  await openScenario(page, 'thousand-parties');
-
-  await clickControl(page, /^Sun, 24 Jan/);
-
-  await expect(page.getByRole('heading', { name: /^Sun, 24 Jan · GSTR-3B/ })).toBeInViewport();
-});

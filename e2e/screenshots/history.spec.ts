@@ -12,7 +12,7 @@ test('History: grouped', async ({ page }) => {
   await clickControl(page, 'Select');
   await clickControl(page, /^Annapurna Sweets/, 'checkbox');
   await clickControl(page, 'More actions');
-  await clickControl(page, 'Not applicable');
+  await clickControl(page, /^Not applicable/);
   await clickControl(page, 'History', 'tab');
   await captureState(page, 'history-grouped');
 

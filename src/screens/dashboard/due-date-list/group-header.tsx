@@ -29,21 +29,18 @@ function SelectAllButton({ group, selection }: Omit<Props, 'today'>): ReactNode 
 
 export function GroupHeader({ group, today, selection }: Props): ReactNode {
   const overdueDayCount = countDaysBetween(group.dueDate, today);
-  const title = [
-    formatRelativeDate(group.dueDate, today),
-    RETURN_TYPE_LABELS[group.returnType],
-    formatPeriod(group.periodLabel),
-  ].join(' · ');
-
   return (
     <View style={styles.header}>
-      <View style={styles.description}>
-        <AppText role="heading" variant="caption" weight="semibold" color="secondaryText">
-          {title}
+      <View accessible role="heading" style={styles.description}>
+        <View style={styles.dateLine}>
+          <AppText variant="rowTitle">{formatRelativeDate(group.dueDate, today)}</AppText>
+          {overdueDayCount > 0 && (
+            <Chip tone="overdue" label={`${formatCount(overdueDayCount, 'day')} late`} />
+          )}
+        </View>
+        <AppText variant="caption" weight="medium" color="secondaryText">
+          {RETURN_TYPE_LABELS[group.returnType]} · {formatPeriod(group.periodLabel)}
         </AppText>
-        {overdueDayCount > 0 && (
-          <Chip tone="overdue" label={`${formatCount(overdueDayCount, 'day')} late`} />
-        )}
       </View>
       {group.taskIds.length > 1 && <SelectAllButton group={group} selection={selection} />}
     </View>
@@ -53,20 +50,14 @@ export function GroupHeader({ group, today, selection }: Props): ReactNode {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.xs,
-  },
-  description: {
-    flex: 1,
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
   },
+  description: { flexShrink: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  dateLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

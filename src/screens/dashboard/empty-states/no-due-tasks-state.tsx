@@ -21,7 +21,7 @@ export function NoDueTasksState({ filterOptions, today, onChange }: Props): Reac
       <EmptyState
         illustration={<IconIllustration icon="filter-outline" />}
         title="No returns match"
-        message={`Nothing due in ${formatMonth(month)} is marked ${WORKFLOW_STATUS_LABELS[workflowStatus]}.`}
+        message={`None is marked ${WORKFLOW_STATUS_LABELS[workflowStatus]}.`}
       >
         <Button
           variant="tonal"
@@ -38,7 +38,7 @@ export function NoDueTasksState({ filterOptions, today, onChange }: Props): Reac
     <EmptyState
       illustration={<IconIllustration icon="check-all" tone="done" />}
       title="Nothing left to file"
-      message={`No return is overdue or pending in ${formatMonth(month)}.`}
+      message={`${formatMonth(month)} has no pending returns, and nothing is overdue.`}
     >
       <Button
         variant="tonal"

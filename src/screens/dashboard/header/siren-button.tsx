@@ -18,6 +18,7 @@ import { useColors } from '../../../theme/theme';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../../theme/tokens';
 
 const PULSE_DURATION_MS = 1400;
+const INFINITE_REPETITIONS = -1;
 const IDLE_MESSAGE = 'Nothing is overdue or due today';
 
 function PulsingHalo(): ReactNode {
@@ -29,7 +30,7 @@ function PulsingHalo(): ReactNode {
   }));
 
   useEffect(() => {
-    progress.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), Infinity));
+    progress.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), INFINITE_REPETITIONS));
   }, [progress]);
 
   return (

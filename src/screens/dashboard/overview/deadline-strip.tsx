@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, type LayoutChangeEvent } f
 import { showToast } from '../../../components/overlays/toast';
 import type { IsoDate } from '../../../domain/calendar/dates';
 import type { Deadline, MonthSummary } from '../../../domain/dashboard/month-summary';
-import { formatShortDate, formatWeekdayDate } from '../../../domain/formatting/date-formats';
+import { formatShortDate } from '../../../domain/formatting/date-formats';
 import { formatNumber } from '../../../domain/formatting/text-formats';
 import { RETURN_TYPE_LABELS } from '../../../domain/returns/return-types';
 import { spacing } from '../../../theme/tokens';
@@ -79,7 +79,6 @@ export function DeadlineStrip({ summary, today, onShowTasks }: Props): ReactNode
           key={deadline.dueDate}
           title={dayjs(deadline.dueDate).format('D')}
           titleSuffix={dayjs(deadline.dueDate).format('ddd')}
-          accessibleTitle={formatWeekdayDate(deadline.dueDate, today)}
           caption={formatReturnTypes(deadline)}
           status={getDeadlineStatus(deadline, today)}
           isHighlighted={deadline === nextDeadline}

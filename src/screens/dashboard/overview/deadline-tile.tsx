@@ -11,8 +11,6 @@ export type TileStatus = { label: string; color: ColorName };
 type Props = {
   title: string;
   titleSuffix?: string;
-  /** Replaces `title` and `titleSuffix` for screen readers. */
-  accessibleTitle?: string;
   caption: string;
   status: TileStatus;
   isHighlighted?: boolean;
@@ -23,7 +21,6 @@ type Props = {
 export function DeadlineTile({
   title,
   titleSuffix,
-  accessibleTitle = title,
   caption,
   status,
   isHighlighted = false,
@@ -31,10 +28,11 @@ export function DeadlineTile({
   onLayout,
 }: Props): ReactNode {
   const colors = useColors();
+  const suffixText = titleSuffix ? ` ${titleSuffix}` : '';
   const borderColor = isHighlighted ? colors.primary : colors.surface;
   return (
     <Touchable
-      aria-label={`${accessibleTitle}, ${caption}, ${status.label}`}
+      aria-label={`${title}${suffixText}, ${caption}, ${status.label}`}
       onPress={() => onPress()}
       onLayout={onLayout}
       style={[styles.tile, { backgroundColor: colors.surface, borderColor }]}
@@ -42,7 +40,7 @@ export function DeadlineTile({
       <AppText variant="barTitle" weight="bold">
         {title}
         <AppText variant="chip" weight="regular" color="secondaryText">
-          {titleSuffix && ` ${titleSuffix}`}
+          {suffixText}
         </AppText>
       </AppText>
       <AppText variant="chip" weight="regular">
