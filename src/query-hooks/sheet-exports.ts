@@ -1,5 +1,7 @@
+import type { RegisterScope } from '../domain/tasks/register';
 import { exportHistory } from '../services/sheet-exports/export-history';
 import { exportPartyList, exportPartyTemplate } from '../services/sheet-exports/export-party-list';
+import { exportRegister } from '../services/sheet-exports/export-register';
 import { useServiceMutation, type ServiceMutation } from './use-service-mutation';
 
 const EXPORT_OPTIONS = { isLongRunning: true, errorMessage: 'Could not export, try again' };
@@ -14,4 +16,8 @@ export function useExportPartyList(): ServiceMutation<void> {
 
 export function useExportPartyTemplate(): ServiceMutation<void> {
   return useServiceMutation(exportPartyTemplate, EXPORT_OPTIONS);
+}
+
+export function useExportRegister(): ServiceMutation<RegisterScope> {
+  return useServiceMutation(exportRegister, EXPORT_OPTIONS);
 }

@@ -11,6 +11,7 @@ const TEXT_PREFIX_PATTERN = /^'(?!.*'(\s|$))/;
 const BLANK_PATTERN = /^([-–—_. ]*|#?n\.?\/?a\.?|null|#[a-z/0]+[!?])$/i;
 const PLACEHOLDER_PATTERN =
   /^(0|x+|\?+|no|nil+|none|nan|tbd|unknown|not (available|applicable|given)|नहीं|लागू नहीं)$/i;
+const MAX_ABBREVIATED_LENGTH = 30;
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
 /** Removes what a spreadsheet or a clipboard adds around a value. Keeps inner line breaks. */
@@ -47,4 +48,10 @@ export function splitWords(cell: string): string[] {
     .toLowerCase()
     .replace(/\u093C/g, '');
   return text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+/** Shortens `cell` to one line for display. */
+export function abbreviateCell(cell: string): string {
+  const text = cell.replace(/\s+/g, ' ');
+  return text.length > MAX_ABBREVIATED_LENGTH ? `${text.slice(0, MAX_ABBREVIATED_LENGTH)}…` : text;
 }

@@ -1,6 +1,5 @@
 export const SHEET_FIELDS = [
   'name',
-  'alternateName',
   'gstin',
   'dealerType',
   'filingFrequency',
@@ -9,6 +8,7 @@ export const SHEET_FIELDS = [
   'email',
   'notes',
   'active',
+  'alternateName',
 ] as const;
 
 /** `alternateName` is read only for a row whose `name` cell is empty. */
@@ -19,7 +19,7 @@ export type ColumnMapping = Partial<Record<SheetField, number>>;
 
 export const SHEET_FIELD_LABELS: Record<SheetField, string> = {
   name: 'Name',
-  alternateName: 'Name, if that is empty',
+  alternateName: 'Name, when Name is empty',
   gstin: 'GSTIN',
   dealerType: 'Dealer type',
   filingFrequency: 'Filing frequency',

@@ -18,6 +18,8 @@ export const MAX_DATA_ROW_COUNT = 50_000;
 export const MAX_HEADER_ROW_NUMBER = 100;
 /** A sheet with more rows exceeds `MAX_DATA_ROW_COUNT` wherever its header is. */
 export const MAX_ROW_NUMBER = MAX_HEADER_ROW_NUMBER + MAX_DATA_ROW_COUNT;
+/** Later columns are not read. One stray cell can widen every row to 16,384 columns. */
+export const MAX_COLUMN_COUNT = 256;
 
 export function listFilledCells(row: SheetRow): string[] {
   return row.filter((cell) => cell !== '');

@@ -1,7 +1,7 @@
 import { formatNumber } from '../formatting/text-formats';
 import { MAX_DATA_ROW_COUNT, MAX_FILE_MEGABYTES, MAX_UNZIPPED_MEGABYTES } from './sheet';
 
-const SAVE_AS_WORKBOOK = 'choose Save As and pick “Excel Workbook (.xlsx)”.';
+const SAVE_AS_WORKBOOK = 'choose Save As and pick the .xlsx format.';
 const COPY_TO_NEW_WORKBOOK = 'Copy only the party list into a new workbook.';
 
 const USER_MESSAGES = {

@@ -5,6 +5,7 @@ import { findValueField } from '../../domain/party-sheets/cell-values/value-fiel
 import { listLabelMatches } from '../../domain/party-sheets/layout/header-labels';
 import {
   hasContent,
+  MAX_COLUMN_COUNT,
   MAX_ROW_NUMBER,
   type Sheet,
   type SheetRow,
@@ -42,7 +43,7 @@ function splitRows(text: string, delimiter: string): SheetRow[] {
     preview: MAX_ROW_NUMBER + 1,
   });
   if (data.length > MAX_ROW_NUMBER) throw new UnreadableSheetError('TOO_MANY_ROWS');
-  return data.map((row) => row.map(cleanCell));
+  return data.map((row) => row.slice(0, MAX_COLUMN_COUNT).map(cleanCell));
 }
 
 function countRecognizedCells(rows: SheetRow[]): number {

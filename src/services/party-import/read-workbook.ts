@@ -5,6 +5,7 @@ import { formatDate } from '../../domain/formatting/date-formats';
 import { cleanCell } from '../../domain/party-sheets/cell-text';
 import {
   BYTES_PER_MEGABYTE,
+  MAX_COLUMN_COUNT,
   MAX_ROW_NUMBER,
   MAX_UNZIPPED_MEGABYTES,
   type Sheet,
@@ -73,7 +74,7 @@ async function parseWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   return worksheets.map(({ sheet, data = [] }, sheetIndex) => ({
     name: sheet,
     isHidden: hiddenFlags[sheetIndex] ?? false,
-    rows: data.map((row) => row.map(formatCellValue)),
+    rows: data.map((row) => row.slice(0, MAX_COLUMN_COUNT).map(formatCellValue)),
   }));
 }
 

@@ -2,8 +2,9 @@ import { parseMobileNumber } from '../../parties/mobile-number';
 import { normalizeCharacters } from '../cell-text';
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,](\d+))?e\+?(\d+)$/i;
-/** Text between two numbers, or the space after a complete one. */
-const NUMBER_SEPARATOR_PATTERN = /[^\d+ ().\-‐–]+|(?<=\d{5} ?\d{5}) /;
+const NUMBER_SEPARATOR_PATTERN = /[^\d+ ().\-‐–]+/;
+/** A space also separates numbers when it follows a complete one. */
+const COMPLETE_NUMBER_PATTERN = /\d{5} ?\d{5} /g;
 
 /** Matches `9.87654E+09`, which a spreadsheet writes in place of the last digits of a number. */
 export function hasLostDigits(cell: string): boolean {
@@ -24,13 +25,17 @@ export function listMobileNumbers(cell: string): string[] {
   const text = normalizeCharacters(cell);
   const singleNumber = parseMobileNumber(removeNumberFormat(text));
   if (singleNumber) return [singleNumber];
-  return text.split(NUMBER_SEPARATOR_PATTERN).flatMap((part) => parseMobileNumber(part) ?? []);
+  return text
+    .replace(COMPLETE_NUMBER_PATTERN, '$&/')
+    .split(NUMBER_SEPARATOR_PATTERN)
+    .flatMap((part) => parseMobileNumber(part) ?? []);
 }
 
 /** Lists the unvalidated email addresses in `cell`. */
 export function listEmails(cell: string): string[] {
   return cell
-    .split(/mailto:|[,;<>\n]|(?<=@\S+\.\w+)[\s/]+/)
+    .replace(/(@[^\s@]+\.\w+)[\s/]+/g, '$1,')
+    .split(/mailto:|[,;<>\n]/)
     .map((part) => part.trim())
     .filter((part) => /@.+\../.test(part));
 }

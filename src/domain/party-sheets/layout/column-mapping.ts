@@ -1,4 +1,4 @@
-import { maxBy, sortBy, uniqBy } from 'es-toolkit';
+import { maxBy, sortBy, uniqBy, without } from 'es-toolkit';
 
 import { parseSchemeCell } from '../cell-values/scheme-cell';
 import type { ColumnMapping, SheetField } from '../sheet-fields';
@@ -6,7 +6,6 @@ import { isUnrelatedLabel, listLabelMatches } from './header-labels';
 import type { SheetColumn } from './sheet-columns';
 
 type Sample = SheetColumn['samples'][number];
-type ColumnFinder = (columns: SheetColumn[], field: SheetField) => SheetColumn | undefined;
 
 const MIN_SHARE = 0.5;
 const VALUE_FIELDS: SheetField[] = [
@@ -24,25 +23,44 @@ function getShare({ samples }: SheetColumn, predicate: (sample: Sample) => boole
   return samples.filter(predicate).length / Math.max(samples.length, 1);
 }
 
-/** A column of schemes can mix dealer types and frequencies: "Monthly", "QRMP", "Composition". */
-function hasFieldValues(column: SheetColumn, field: SheetField): boolean {
-  if (field !== 'dealerType' && field !== 'filingFrequency') {
-    return getShare(column, (sample) => sample.field === field) >= MIN_SHARE;
-  }
-  const isScheme = (sample: Sample): boolean =>
-    sample.field === 'dealerType' || sample.field === 'filingFrequency';
-  return (
-    getShare(column, isScheme) >= MIN_SHARE &&
-    column.samples.some(({ text }) => parseSchemeCell(text)?.[field] !== undefined)
-  );
+/** Excludes codes and dates, which are mostly digits. */
+function isFreeText({ text, field }: Sample): boolean {
+  const letterCount = text.match(/\p{L}/gu)?.length ?? 0;
+  const digitCount = text.match(/\d/g)?.length ?? 0;
+  return field === undefined && letterCount > digitCount;
 }
 
-function isFreeText({ text, field }: Sample): boolean {
-  return field === undefined && /\p{L}/u.test(text);
+function hasSeveralWords({ text }: Sample): boolean {
+  return /\s/.test(text);
+}
+
+/** Also matches a word in a script that has no capitals. */
+function isCapitalizedWord({ text }: Sample): boolean {
+  return /^(\p{Lu}\p{Ll}+|[\p{Lo}\p{M}]+)$/u.test(text);
+}
+
+function isScheme({ field }: Sample): boolean {
+  return field === 'dealerType' || field === 'filingFrequency';
+}
+
+function hasFieldValues(column: SheetColumn, field: SheetField): boolean {
+  switch (field) {
+    case 'name':
+      return getShare(column, isFreeText) >= MIN_SHARE;
+    case 'dealerType':
+    case 'filingFrequency':
+      // One column can mix the two: "Monthly", "QRMP", "Composition".
+      return (
+        getShare(column, isScheme) >= MIN_SHARE &&
+        column.samples.some(({ text }) => parseSchemeCell(text)?.[field] !== undefined)
+      );
+    default:
+      return getShare(column, (sample) => sample.field === field) >= MIN_SHARE;
+  }
 }
 
 /** Among the columns labelled as `field`, prefers one that has its values. */
-const findColumnByLabel: ColumnFinder = (columns, field) => {
+function findColumnByLabel(columns: SheetColumn[], field: SheetField): SheetColumn | undefined {
   const candidates = columns.flatMap((column) => {
     const match = listLabelMatches(column.label).find((labelMatch) => labelMatch.field === field);
     return match ? [{ column, ...match, hasValues: hasFieldValues(column, field) }] : [];
@@ -52,10 +70,10 @@ const findColumnByLabel: ColumnFinder = (columns, field) => {
     rankedCandidates.find(({ hasValues }) => hasValues) ??
     rankedCandidates.find(({ isAmbiguous }) => !isAmbiguous);
   return bestCandidate?.column;
-};
+}
 
 /** Single letters, such as M for male, are not evidence without a label. */
-const findColumnByValues: ColumnFinder = (columns, field) => {
+function findColumnByValues(columns: SheetColumn[], field: SheetField): SheetColumn | undefined {
   const candidates = columns.filter(
     (column) =>
       !isUnrelatedLabel(column.label) &&
@@ -63,52 +81,47 @@ const findColumnByValues: ColumnFinder = (columns, field) => {
       column.samples.some((sample) => sample.field !== undefined && sample.text.length > 1),
   );
   return maxBy(candidates, (column) => getShare(column, (sample) => sample.field === field));
-};
-
-/** Excludes a column that has only numbers or other fields' values, as "Dealer" can. */
-const findNameColumnByLabel: ColumnFinder = (columns) =>
-  findColumnByLabel(
-    columns.filter(({ samples }) => samples.length === 0 || samples.some(isFreeText)),
-    'name',
-  );
+}
 
 /**
- * User ids and passwords are single words, so a column of single words is accepted only when it is
- * the first column of text and each word is capitalized and has nothing but letters.
+ * User ids and passwords are single words. A column of single words is therefore accepted only when
+ * it precedes every mapped column and each word is a capitalized word of letters alone.
  */
-const findNameColumnByValues: ColumnFinder = (columns) => {
-  const textColumns = columns.filter(
+function findNameColumnByValues(
+  columns: SheetColumn[],
+  mapping: ColumnMapping,
+): SheetColumn | undefined {
+  const firstMappedIndex = Math.min(...Object.values(mapping));
+  const distinctTextColumns = columns.filter(
     (column) =>
       !isUnrelatedLabel(column.label) &&
-      getShare(column, isFreeText) >= MIN_SHARE &&
+      hasFieldValues(column, 'name') &&
       uniqBy(column.samples, ({ text }) => text).length >= column.samples.length * MIN_SHARE,
   );
-  return textColumns.find(
-    (column, index) =>
-      getShare(column, ({ text }) => /\S\s+\S/.test(text)) >= MIN_SHARE ||
-      (index === 0 &&
-        getShare(column, ({ text }) => /\s|^(\p{Lu}\p{Ll}+|[\p{Lo}\p{M}]+)$/u.test(text)) === 1),
+  return distinctTextColumns.find(
+    (column) =>
+      getShare(column, hasSeveralWords) >= MIN_SHARE ||
+      (column.index < firstMappedIndex &&
+        column.samples.every((sample) => hasSeveralWords(sample) || isCapitalizedWord(sample))),
   );
-};
+}
 
-/** Each step chooses among the columns that the earlier steps left. Notes need a label. */
-const DETECTION_STEPS: [SheetField[], ColumnFinder][] = [
-  [['name', 'alternateName'], findNameColumnByLabel],
-  [[...VALUE_FIELDS, 'notes'], findColumnByLabel],
-  [VALUE_FIELDS, findColumnByValues],
-  [['name'], findNameColumnByValues],
-];
-
+/** Maps by label first, then by values. Notes are mapped only by label. */
 export function detectColumnMapping(columns: SheetColumn[]): ColumnMapping {
   const mapping: ColumnMapping = {};
-  for (const [fields, findColumn] of DETECTION_STEPS) {
-    for (const field of fields.filter((stepField) => mapping[stepField] === undefined)) {
-      const unmappedColumns = columns.filter(
-        ({ index }) => !Object.values(mapping).includes(index),
-      );
-      const column = findColumn(unmappedColumns, field);
-      if (column) mapping[field] = column.index;
-    }
+  let unmappedColumns = columns;
+
+  function mapField(field: SheetField, column: SheetColumn | undefined): void {
+    if (!column || mapping[field] !== undefined) return;
+    mapping[field] = column.index;
+    unmappedColumns = without(unmappedColumns, column);
   }
+
+  mapField('name', findColumnByLabel(unmappedColumns, 'name'));
+  mapField('alternateName', findColumnByLabel(unmappedColumns, 'name'));
+  mapField('notes', findColumnByLabel(unmappedColumns, 'notes'));
+  for (const field of VALUE_FIELDS) mapField(field, findColumnByLabel(unmappedColumns, field));
+  for (const field of VALUE_FIELDS) mapField(field, findColumnByValues(unmappedColumns, field));
+  mapField('name', findNameColumnByValues(unmappedColumns, mapping));
   return mapping;
 }

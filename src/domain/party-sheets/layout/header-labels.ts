@@ -14,16 +14,15 @@ export type LabelMatch = Omit<LabelRule, 'pattern'> & { rank: number };
 
 // prettier-ignore
 const LABEL_RULES: LabelRule[] = [
-  { field: 'name', pattern: /^(trade|trading|display|firm|business|shop)(legal)?name|^(फर्म|दुकान|व्यापार)नाम$/ },
-  { field: 'name', pattern: /^(gst)?(party|client|customer|vendor|supplier|dealer|assessee|taxpayer|ledger|entity|firm|business|company)+name$(?<!^companyname)/ },
-  { field: 'name', pattern: /^name(party|client|customer|vendor|supplier|dealer|assessee|taxpayer|ledger|entity|firm|business|company|shop|concern)+$/ },
-  { field: 'name', pattern: /^(company|organi[sz]ation)name$/ },
-  { field: 'name', pattern: /^(party)?(names?|naam)$|^(पार्टी|ग्राहक|व्यापारी|क्लाइंट|कंपनी)?नाम$/ },
-  { field: 'name', pattern: /^(party|parties|clients?|customers?|vendors?|suppliers?|assessee|particulars|ledger|पार्टी|ग्राहक)$/ },
-  { field: 'name', pattern: /^(legal|registered)(trade|business)?name/ },
-  { field: 'name', pattern: /^(firm|company|dealer|taxpayer|accountname)$/ },
-  { field: 'gstin', pattern: /^(party|client|customer)?(gstin|gstn|gsttin|gstidentification)(uin|gstin)?$/ },
-  { field: 'gstin', pattern: /^(party|client|customer)?gst(in)?(reg|regn|registration)?(no|num|number|id)$|^जीएसटी(आईएन|एन|नंबर|नं|संख्या)$/ },
+  { field: 'name', pattern: /^(trade|trading|display|firm|business|shop)name$|^name(firm|business|shop|concern)$|^(फर्म|दुकान|व्यापार)नाम$/ },
+  { field: 'name', pattern: /^(party|dealer|taxpayer|firm)+name$|^name(party|dealer|taxpayer|firm)+$/ },
+  { field: 'name', pattern: /^(company|organi[sz]ation)name$|^namecompany$/ },
+  { field: 'name', pattern: /^(party)?(names?|naam)$|^(party|व्यापारी|कंपनी)?नाम$/ },
+  { field: 'name', pattern: /^(party|particulars)$/, isAmbiguous: true },
+  { field: 'name', pattern: /^(trade(name)?)?(legal|registered)(name|trade|business)+(aspergst|asperpan)?$/ },
+  { field: 'name', pattern: /^(firm|company|dealer|taxpayer|accountname)$/, isAmbiguous: true },
+  { field: 'gstin', pattern: /^(party)?(gstin|gstn|gsttin|gstidentification)(uin|gstin)?$/ },
+  { field: 'gstin', pattern: /^(party)?gst(in)?(reg|regn|registration)?(no|num|number|id)$|^जीएसटी(आईएन|एन|नंबर|नं|संख्या)$/ },
   { field: 'gstin', pattern: /gstin|^(gst|जीएसटी)$/, isAmbiguous: true },
   { field: 'dealerType', pattern: /^(gst)?(dealer|registration|regn?|taxpayer)(type|category)|^type(dealer|registration|taxpayer)|^(डीलर|पंजीकरण|करदाता|व्यापारी)प्रकार$/ },
   { field: 'dealerType', pattern: /^gst(treatment|category|scheme)$|^(regular(or)?)?composition(dealer|scheme)?$/ },
@@ -32,16 +31,18 @@ const LABEL_RULES: LabelRule[] = [
   { field: 'filingFrequency', pattern: /^(gst|return|filing|period|cycle|mq|अवधि)+$/, isAmbiguous: true },
   { field: 'state', pattern: /^(gst|billing)?state(ut|name|code)*$|^राज्य(नाम|कोड)?$/ },
   { field: 'state', pattern: /^place(supply|contact)/, isAmbiguous: true },
-  { field: 'mobileNumber', pattern: /^(party|client|registered|contact)?(mobile|mob|mo|cell|whatsapp)+(phone)?(no|num|number)?1?$|^मोबाइल/ },
+  { field: 'mobileNumber', pattern: /^(party|registered|contact)?(mobile|mob|mo|cell|whatsapp)+(phone)?(no|num|number)?1?$|^मोबाइल/ },
   { field: 'mobileNumber', pattern: /^(phone|ph)(no|number)?$|^contact(no|number)$|^फोन/ },
   { field: 'mobileNumber', pattern: /^(contact|telephone|tel|संपर्क)$/, isAmbiguous: true },
-  { field: 'email', pattern: /^(party|client|registered|contact)?e?mail(id|address)?1?$|^ईमेल/ },
+  { field: 'email', pattern: /^(party|registered|contact)?e?mail(id|address)?1?$|^ईमेल/ },
   { field: 'notes', pattern: /^(notes?|remarks?|comments?|टिप्पणी|नोट|नोट्स)+$/ },
   { field: 'active', pattern: /^(is)?active(inactive|status)?$|^सक्रिय$/ },
-  { field: 'active', pattern: /^(party|client|gst|gstin|registration)?status$|^स्थिति$/, isAmbiguous: true },
+  { field: 'active', pattern: /^(party|gst|gstin|registration)?status$|^स्थिति$/, isAmbiguous: true },
 ];
 
 const FILLER_WORDS = ['of', 'the', 's', 'का', 'की', 'के'];
+const PARTY_SYNONYM_PATTERN =
+  /^((client|customer|vendor|supplier|assessee|ledger)s?|parties|entity|पार्टी|ग्राहक|क्लाइंट)/;
 const CREDENTIAL_PATTERN =
   /\b(pass(word|wd|code)?s?|pwd?|psw|user(name|id)?|log ?in|credentials?|otp|pin|secret)\b|^((gst|portal) )?id$|पासवर्ड|यूजर|लॉगिन/;
 /** Columns whose values can look like a field's: a city like a state, a fee cycle like a frequency. */
@@ -52,10 +53,11 @@ function splitLabel(label: string): string[] {
   return splitWords(label.replace(/([a-z])([A-Z])/g, '$1 $2'));
 }
 
-/** Converts "Name of the Party (required)" to "nameparty". */
+/** Converts "Name of the Client (required)" to "nameparty". */
 function toLabelKey(label: string): string {
   return splitLabel(label.replace(/\([^()]*\)/g, ' '))
     .filter((word) => !FILLER_WORDS.includes(word))
+    .map((word) => word.replace(PARTY_SYNONYM_PATTERN, 'party'))
     .join('');
 }
 
@@ -72,9 +74,10 @@ export function isUnrelatedLabel(label: string): boolean {
 export function listLabelMatches(label: string): LabelMatch[] {
   if (label === '' || isCredentialLabel(label)) return [];
   const key = toLabelKey(label);
-  return LABEL_RULES.flatMap(({ pattern, ...match }, rank) =>
-    pattern.test(key) ? [{ ...match, rank }] : [],
+  const matches = LABEL_RULES.flatMap(({ pattern, field, isAmbiguous }, rank) =>
+    pattern.test(key) ? [{ field, isAmbiguous, rank }] : [],
   );
+  return matches.filter(({ isAmbiguous }) => !(isAmbiguous && isUnrelatedLabel(label)));
 }
 
 /** Counts the distinct fields that `labels` name. */

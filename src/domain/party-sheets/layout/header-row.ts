@@ -1,9 +1,9 @@
 import { maxBy, range } from 'es-toolkit';
 
-import { isGstinCell } from '../cell-values/gstin-cell';
+import { isGstinCell, parseGstinCell } from '../cell-values/gstin-cell';
 import { findValueField } from '../cell-values/value-field';
 import { listFilledCells, MAX_HEADER_ROW_NUMBER, type SheetRow } from '../sheet';
-import { countLabelledFields, isKnownLabel } from './header-labels';
+import { countLabelledFields, isCredentialLabel, isKnownLabel } from './header-labels';
 
 export type SheetHeader = {
   /** The label of each column. */
@@ -12,10 +12,11 @@ export type SheetHeader = {
   rowNumber: number;
 };
 
-export const NO_HEADER: SheetHeader = { labels: [], rowNumber: 0 };
+const NO_HEADER: SheetHeader = { labels: [], rowNumber: 0 };
 
-/** A group of columns whose "Name" is not the party's. */
-const PERSON_GROUP_PATTERN = /contact|person|proprietor|owner|signatory/i;
+/** A lower label that only completes the upper one. */
+const SUFFIX_PATTERN = /^(no\.?|number|id|code)$/i;
+const OTHER_ENTITY_PATTERN = /contact|person|proprietor|owner|signatory|bank|staff/i;
 
 function countValues(row: SheetRow): number {
   return row.filter((cell) => findValueField(cell) !== undefined).length;
@@ -30,7 +31,7 @@ export function countHeaderFields(row: SheetRow): number {
 
 /** A row that names only one field could be a party, so it counts only above all the values. */
 function findHeaderRowIndex(rows: SheetRow[]): number | undefined {
-  const fieldCounts = rows.slice(0, MAX_HEADER_ROW_NUMBER).map(countHeaderFields);
+  const fieldCounts = rows.map(countHeaderFields);
   const maxFieldCount = Math.max(0, ...fieldCounts);
   if (maxFieldCount === 0) return undefined;
 
@@ -40,12 +41,21 @@ function findHeaderRowIndex(rows: SheetRow[]): number | undefined {
 }
 
 function isTwoRowHeader(upperRow: SheetRow, lowerRow: SheetRow): boolean {
-  const lowerLabels = listFilledCells(lowerRow);
+  const lowerCells = listFilledCells(lowerRow);
+  const lowerLabels = lowerCells.filter((cell) => isKnownLabel(cell) || SUFFIX_PATTERN.test(cell));
   return (
     listFilledCells(upperRow).length > 1 &&
     countValues([...upperRow, ...lowerRow]) === 0 &&
-    lowerLabels.filter(isKnownLabel).length > lowerLabels.length / 2
+    lowerLabels.length > lowerCells.length / 2
   );
+}
+
+/** Keeps `groupLabel` where it completes `label`, as in "GST No.", or makes it another's name. */
+function qualifyLabel(groupLabel: string, label: string): string {
+  const fullLabel = `${groupLabel} ${label}`.trim();
+  const isOtherName = /name/i.test(label) && OTHER_ENTITY_PATTERN.test(groupLabel);
+  const isQualified = countLabelledFields([fullLabel]) > 0 || isCredentialLabel(fullLabel);
+  return isQualified || isOtherName ? fullLabel : label;
 }
 
 /** A merged cell has its text in its first column, so an upper label extends to the right. */
@@ -53,19 +63,25 @@ function mergeLabels(upperRow: SheetRow, lowerRow: SheetRow): string[] {
   return range(Math.max(upperRow.length, lowerRow.length)).map((columnIndex) => {
     const lowerLabel = lowerRow[columnIndex];
     if (!lowerLabel) return upperRow[columnIndex] ?? '';
-
     const groupLabel = listFilledCells(upperRow.slice(0, columnIndex + 1)).at(-1) ?? '';
-    const fullLabel = `${groupLabel} ${lowerLabel}`.trim();
-    return isKnownLabel(fullLabel) || PERSON_GROUP_PATTERN.test(groupLabel)
-      ? fullLabel
-      : lowerLabel;
+    return qualifyLabel(groupLabel, lowerLabel);
   });
 }
 
+/** Finds labels in any language by the word that stands directly above the first GSTIN. */
+function findHeaderByPosition(rows: SheetRow[]): SheetHeader {
+  const firstPartyIndex = rows.findIndex((row) => row.some(isGstinCell));
+  const gstinIndex = rows[firstPartyIndex]?.findIndex(isGstinCell) ?? 0;
+  const labels = rows[firstPartyIndex - 1] ?? [];
+  const isWord = /^\D+$/.test(parseGstinCell(labels[gstinIndex] ?? '') ?? '');
+  return isWord && countValues(labels) === 0 ? { labels, rowNumber: firstPartyIndex } : NO_HEADER;
+}
+
 /** Finds the row, or the two consecutive rows, that name the most fields. */
-export function findHeader(rows: SheetRow[]): SheetHeader {
+export function findHeader(sheetRows: SheetRow[]): SheetHeader {
+  const rows = sheetRows.slice(0, MAX_HEADER_ROW_NUMBER);
   const rowIndex = findHeaderRowIndex(rows);
-  if (rowIndex === undefined) return NO_HEADER;
+  if (rowIndex === undefined) return findHeaderByPosition(rows);
 
   const twoRowHeaders = [rowIndex, rowIndex - 1].flatMap((upperIndex) => {
     const upperRow = rows[upperIndex] ?? [];

@@ -17,7 +17,7 @@ export type SheetLayout = {
 
 const AUXILIARY_SHEET_PATTERN = /\b(instructions?|read ?me|help|examples?|samples?|old|archive)\b/i;
 
-export function detectLayout(sheet: Sheet, header = findHeader(sheet.rows)): SheetLayout {
+function detectLayout(sheet: Sheet, header = findHeader(sheet.rows)): SheetLayout {
   const columns = listSheetColumns(sheet.rows, header);
   return { sheet, header, columns, mapping: detectColumnMapping(columns) };
 }
@@ -63,4 +63,9 @@ export function remapField(
     ...layout,
     mapping: columnIndex === undefined ? mapping : { ...mapping, [field]: columnIndex },
   };
+}
+
+/** Detects the columns again with the header in row `rowNumber`, or with no header for 0. */
+export function moveHeader({ sheet }: SheetLayout, rowNumber: number): SheetLayout {
+  return detectLayout(sheet, { rowNumber, labels: sheet.rows[rowNumber - 1] ?? [] });
 }

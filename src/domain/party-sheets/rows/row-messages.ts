@@ -2,14 +2,12 @@ import { formatCount, formatNumber } from '../../formatting/text-formats';
 import { GSTIN_FORMATS, GSTIN_LENGTH, validateGstin } from '../../parties/gstin';
 import type { PartyValues } from '../../parties/party';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../parties/party-schema';
+import { abbreviateCell } from '../cell-text';
 import { hasLostDigits } from '../cell-values/contact-cells';
 import type { PartyDraft } from './import-row';
 
-const MAX_QUOTED_LENGTH = 30;
-
 export function quoteCell(cell: string): string {
-  const text = cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell;
-  return `“${text.replace(/\s+/g, ' ')}”`;
+  return `“${abbreviateCell(cell)}”`;
 }
 
 export function formatUnrecognized(subject: string, cell: string): string {

@@ -1,0 +1,1 @@
+export { ImportPartiesScreen as default } from '../screens/import-parties/import-parties-screen';

@@ -1,0 +1,35 @@
+import { groupBy } from 'es-toolkit';
+
+import { selectRegisterParties, selectRegisterTasks } from '../database/register-queries';
+import type { PageRange } from '../domain/page-range';
+import { RETURN_TYPES, type GstReturnType } from '../domain/returns/return-types';
+import { buildRegisterRow, type RegisterRow, type RegisterScope } from '../domain/tasks/register';
+import type { ServiceContext } from './service-context';
+
+const FIRST_ROW: PageRange = { offset: 0, limit: 1 };
+
+/** Lists the return types that have a task in the financial year that starts in `startYear`. */
+export function listRegisterReturnTypes(
+  { database }: ServiceContext,
+  startYear: number,
+): GstReturnType[] {
+  return RETURN_TYPES.filter(
+    (returnType) =>
+      selectRegisterParties(database, { returnType, startYear }, FIRST_ROW).length > 0,
+  );
+}
+
+/** Without `page`, lists every row. */
+export function listRegisterRows(
+  { database }: ServiceContext,
+  scope: RegisterScope,
+  page?: PageRange,
+): RegisterRow[] {
+  const parties = selectRegisterParties(database, scope, page);
+  const partyIds = parties.map(({ id }) => id);
+  const tasksByPartyId = groupBy(
+    selectRegisterTasks(database, scope, partyIds),
+    (task) => task.partyId,
+  );
+  return parties.map((party) => buildRegisterRow(party, tasksByPartyId[party.id] ?? []));
+}
