@@ -12,7 +12,7 @@ function getExplanation({ searchText, status }: PartyFilter): Explanation {
     return {
       icon: 'magnify',
       title: 'No matching party',
-      message: 'Check the spelling, or try part of the name or GSTIN.',
+      message: 'Try a shorter part of the name or GSTIN.',
     };
   }
   if (status === 'INACTIVE') {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Chip } from '../../components/display/chip';
 import { Icon } from '../../components/display/icon';
@@ -8,50 +9,50 @@ import { PartyAvatar } from '../../components/parties/party-avatar';
 import { PartyCaption } from '../../components/parties/party-caption';
 import { TASK_STATUS_ICONS } from '../../components/tasks/task-status-cell';
 import { TASK_STATUS_TONES } from '../../components/tasks/task-status-chip';
-import { toIsoMonth, type IsoDate } from '../../domain/calendar/dates';
-import { formatScheme, getProfileInForce } from '../../domain/parties/filing-profiles';
+import type { IsoDate } from '../../domain/calendar/dates';
 import type { PartyListItem } from '../../domain/parties/party-list';
 import { getTaskDisplayStatus, type TaskDisplayStatus } from '../../domain/tasks/task';
 
-const URGENCY_DESCRIPTIONS: Partial<Record<TaskDisplayStatus, string>> = {
+const URGENCY_SUFFIXES: Partial<Record<TaskDisplayStatus, string>> = {
   OVERDUE: ', earliest overdue',
   DUE_TODAY: ', earliest due today',
 };
 
-type StatusIndicator = { description: string; element: ReactNode };
+type Props = { party: PartyListItem; today: IsoDate };
 
-function buildStatusIndicator(party: PartyListItem, today: IsoDate): StatusIndicator {
-  if (!party.active) return { description: 'Inactive', element: <Chip label="Inactive" /> };
-  if (party.earliestDueDate === null) {
-    return { description: 'Up to date', element: <Icon name="check-circle" color="done" /> };
+function StatusIndicator({ party, today }: Props): ReactNode {
+  const { active, pendingCount, earliestDueDate } = party;
+  if (!active) return <Chip label="Inactive" />;
+  if (earliestDueDate === null) {
+    return (
+      <View role="img" aria-label="Up to date">
+        <Icon name="check-circle" color="done" />
+      </View>
+    );
   }
-  const status = getTaskDisplayStatus({ status: 'PENDING', dueDate: party.earliestDueDate }, today);
-  return {
-    description: `${party.pendingCount} pending${URGENCY_DESCRIPTIONS[status] ?? ''}`,
-    element: (
+
+  const status = getTaskDisplayStatus({ status: 'PENDING', dueDate: earliestDueDate }, today);
+  return (
+    <View role="img" aria-label={`${pendingCount} pending${URGENCY_SUFFIXES[status] ?? ''}`}>
       <Chip
-        label={String(party.pendingCount)}
+        label={String(pendingCount)}
         icon={TASK_STATUS_ICONS[status]}
         tone={TASK_STATUS_TONES[status]}
       />
-    ),
-  };
+    </View>
+  );
 }
 
-type Props = { party: PartyListItem; today: IsoDate };
-
 export const PartyRow = memo(function PartyRow({ party, today }: Props): ReactNode {
-  const { id, name, filingProfiles } = party;
-  const schemeName = formatScheme(getProfileInForce(filingProfiles, toIsoMonth(today)));
-  const gstinText = party.gstin ?? 'No GSTIN';
-  const indicator = buildStatusIndicator(party, today);
+  const { id, name, gstin, filingProfiles } = party;
   return (
     <ListRow
-      aria-label={`${name}, ${schemeName}, ${indicator.description}, ${gstinText}`}
       title={name}
-      subtitle={<PartyCaption filingProfiles={filingProfiles} today={today} text={gstinText} />}
+      subtitle={
+        <PartyCaption filingProfiles={filingProfiles} today={today} text={gstin ?? 'No GSTIN'} />
+      }
       leading={<PartyAvatar name={name} />}
-      trailing={indicator.element}
+      trailing={<StatusIndicator party={party} today={today} />}
       onPress={() => router.navigate(`/party/${id}`)}
     />
   );

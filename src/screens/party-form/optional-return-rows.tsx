@@ -13,7 +13,7 @@ import type { PartyFieldProps } from './use-party-form';
 
 const OPTIONAL_RETURN_HINTS: Record<OptionalReturnType, string> = {
   IFF: 'Invoice upload between quarterly returns',
-  GSTR4: 'Annual return. Every Composition dealer owes it.',
+  GSTR4: 'Owed yearly by every Composition dealer',
   GSTR9: 'Annual return, required above ₹2 crore',
   GSTR9C: 'Reconciliation, required above ₹5 crore',
   LUT: 'Yearly undertaking for exporters',

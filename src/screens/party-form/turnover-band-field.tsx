@@ -27,7 +27,7 @@ export function TurnoverBandField({ form }: PartyFieldProps): ReactNode {
         label="Last year’s turnover (optional)"
         valueText={field.value ? TURNOVER_BAND_LABELS[field.value] : undefined}
         placeholder={UNKNOWN_BAND_LABEL}
-        helperText="Sets the most that a late fee can be."
+        helperText="Sets the maximum late fee."
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -53,7 +53,7 @@ function PartyListSheet({
       emptyMessage={
         searchText === ''
           ? 'Add a party on the Parties tab first.'
-          : 'Check the spelling, or try part of the name or GSTIN.'
+          : 'Try a shorter part of the name or GSTIN.'
       }
       onSearch={setSearchText}
       onEndReached={loadNextPage}

@@ -8,10 +8,10 @@ import { Card } from '../../../components/layout/card';
 import { Section } from '../../../components/layout/section-header';
 import { BottomSheet } from '../../../components/overlays/bottom-sheet';
 import type { IsoMonth } from '../../../domain/calendar/dates';
-import { getPeriod } from '../../../domain/calendar/periods';
+import { getFinancialYearStartYear } from '../../../domain/calendar/periods';
 import {
+  formatFinancialYear,
   formatMonth,
-  formatPeriod,
   formatShortPeriod,
 } from '../../../domain/formatting/date-formats';
 import { useColors } from '../../../theme/theme';
@@ -52,7 +52,7 @@ export function StartMonthSheet({
   onDismiss,
 }: Props): ReactNode {
   const monthsByYear = groupBy(months, (month) =>
-    formatPeriod(getPeriod('FINANCIAL_YEAR', month).label),
+    formatFinancialYear(getFinancialYearStartYear(month)),
   );
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>

@@ -25,7 +25,7 @@ export function TaskDiffSummary({ taskDiff, today }: Props): ReactNode {
       {removedDueTasks.length > 0 && (
         <Banner
           icon="alert-outline"
-          title={`Removes ${formatCount(removedDueTasks.length, 'return')} overdue or due this month`}
+          title={`Removes ${formatCount(removedDueTasks.length, 'current or overdue return')}`}
           message={formatList(removedDueTasks.map(formatReturn))}
         />
       )}

@@ -22,7 +22,7 @@ export function DeletePartySheet({ party, taskCount, onDismiss }: Props): ReactN
   return (
     <ConfirmSheet
       title={`Delete ${party.name}?`}
-      message={`Its ${formatCount(taskCount, 'return')}, notes and reminders are deleted too. A restore point is saved first, which you can find in Settings.`}
+      message={`Its notes, reminders and ${formatCount(taskCount, 'return')} are deleted too. A restore point is saved in Settings first.`}
       confirmLabel="Delete"
       isDestructive
       onConfirm={() => deleteParty.mutate(party.id)}

@@ -6,8 +6,7 @@ import { AppText } from '../../../components/display/app-text';
 import { Icon } from '../../../components/display/icon';
 import { Card } from '../../../components/layout/card';
 import { OptionSheet } from '../../../components/overlays/option-sheet';
-import { getFinancialYear } from '../../../domain/calendar/periods';
-import { formatPeriod } from '../../../domain/formatting/date-formats';
+import { formatFinancialYear } from '../../../domain/formatting/date-formats';
 import {
   buildFinancialYearGrid,
   findDefaultStartYear,
@@ -18,10 +17,6 @@ import { useToday } from '../../../query-hooks/today';
 import { MIN_TOUCH_TARGET, spacing } from '../../../theme/tokens';
 import { ReturnGrid } from './return-grid';
 
-function formatYear(startYear: number): string {
-  return formatPeriod(getFinancialYear(startYear).label);
-}
-
 type YearSelectorProps = {
   startYears: number[];
   startYear: number;
@@ -30,13 +25,13 @@ type YearSelectorProps = {
 
 function YearSelector({ startYears, startYear, onChange }: YearSelectorProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = <AppText variant="rowTitle">{formatYear(startYear)}</AppText>;
+  const title = <AppText variant="rowTitle">{formatFinancialYear(startYear)}</AppText>;
   if (startYears.length === 1) return title;
 
   return (
     <>
       <Touchable
-        aria-label={`Financial year: ${formatYear(startYear)}`}
+        aria-label={`Financial year: ${formatFinancialYear(startYear)}`}
         onPress={() => setIsSheetOpen(true)}
         style={styles.yearButton}
       >
@@ -46,7 +41,7 @@ function YearSelector({ startYears, startYear, onChange }: YearSelectorProps): R
       {isSheetOpen && (
         <OptionSheet
           label="Financial year"
-          options={startYears.map((year) => ({ value: year, label: formatYear(year) }))}
+          options={startYears.map((year) => ({ value: year, label: formatFinancialYear(year) }))}
           value={startYear}
           onChange={onChange}
           onDismiss={() => setIsSheetOpen(false)}

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/display/app-text';
 import { TaskStatusCell } from '../../../components/tasks/task-status-cell';
@@ -9,7 +9,16 @@ import { formatShortPeriod } from '../../../domain/formatting/date-formats';
 import type { GridRow } from '../../../domain/parties/financial-year-grid';
 import { RETURN_TYPE_LABELS } from '../../../domain/returns/return-types';
 import { getTaskDisplayStatus, TASK_DISPLAY_STATUS_LABELS } from '../../../domain/tasks/task';
+import { useColors } from '../../../theme/theme';
 import { spacing } from '../../../theme/tokens';
+
+const LABEL_WIDTH = 56;
+/** A month's initial fits its column only up to this text scale. */
+const MAX_MONTH_SCALE = 1.3;
+
+function useLabelWidth(): number {
+  return LABEL_WIDTH * useWindowDimensions().fontScale;
+}
 
 /** "CMP-08. Apr–Jun: Filed, Jul–Sep: Overdue" */
 function formatAccessibleName({ returnType, cells }: GridRow, today: IsoDate): string {
@@ -21,15 +30,16 @@ function formatAccessibleName({ returnType, cells }: GridRow, today: IsoDate): s
 }
 
 function MonthHeader({ months }: { months: IsoMonth[] }): ReactNode {
+  const paddingLeft = useLabelWidth();
   return (
-    <View aria-hidden style={styles.row}>
-      <View style={styles.label} />
+    <View aria-hidden style={[styles.row, { paddingLeft }]}>
       {months.map((month) => (
         <AppText
           key={month}
           variant="badge"
           weight="regular"
           color="secondaryText"
+          maxFontSizeMultiplier={MAX_MONTH_SCALE}
           style={styles.month}
         >
           {formatShortPeriod(month).charAt(0)}
@@ -40,15 +50,19 @@ function MonthHeader({ months }: { months: IsoMonth[] }): ReactNode {
 }
 
 function ReturnRow({ row, today }: { row: GridRow; today: IsoDate }): ReactNode {
+  const width = useLabelWidth();
+  const borderColor = useColors().divider;
   return (
     <View accessible role="img" aria-label={formatAccessibleName(row, today)} style={styles.row}>
-      <AppText variant="badge" weight="regular" color="secondaryText" style={styles.label}>
+      <AppText variant="badge" weight="regular" color="secondaryText" style={{ width }}>
         {RETURN_TYPE_LABELS[row.returnType]}
       </AppText>
       {row.cells.map(({ startMonth, monthCount, task }) => (
         <View key={startMonth} style={{ flex: monthCount }}>
-          {task && (
+          {task ? (
             <TaskStatusCell status={getTaskDisplayStatus(task, today)} style={styles.cell} />
+          ) : (
+            <View style={[styles.cell, styles.emptyCell, { borderColor }]} />
           )}
         </View>
       ))}
@@ -73,7 +87,7 @@ export function ReturnGrid({ months, rows, today }: Props): ReactNode {
 const styles = StyleSheet.create({
   grid: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
-  label: { width: 56 },
   month: { flex: 1, textAlign: 'center' },
   cell: { height: 22, marginHorizontal: 1.5, borderRadius: 6 },
+  emptyCell: { borderWidth: 1, borderStyle: 'dashed' },
 });

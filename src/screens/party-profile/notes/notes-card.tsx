@@ -18,7 +18,7 @@ const PREVIEW_LINE_COUNT = 6;
 
 function NotesPreview({ notes, onPress }: { notes: string; onPress: () => void }): ReactNode {
   return (
-    <Touchable aria-label={notes ? `Edit notes: ${notes}` : 'Add notes'} onPress={onPress}>
+    <Touchable accessibilityHint="Edits the notes" onPress={onPress}>
       <Card style={styles.card}>
         <View style={styles.header}>
           <AppText variant="caption" color="secondaryText">
