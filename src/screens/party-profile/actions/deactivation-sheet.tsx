@@ -15,7 +15,7 @@ export function DeactivationSheet({ party, tasks, onDismiss }: Props): ReactNode
   return (
     <ConfirmSheet
       title={`Deactivate ${party.name}?`}
-      message={`${formatDeactivationEffect(tasks, today)} The party leaves the Dashboard and keeps its records. You can activate it again at any time.`}
+      message={`${formatDeactivationEffect(tasks, today)} The party leaves the Dashboard and keeps its records. You can activate it again.`}
       confirmLabel="Deactivate"
       onConfirm={() => editParty.mutate({ partyId: party.id, values: { active: false } })}
       onDismiss={onDismiss}
