@@ -57,7 +57,12 @@ export const expoFileStore: FileStore = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      byteCount: file.size,
+      // `file` is the picker's copy in the cache, and a party sheet can hold portal passwords.
+      readBytes: () => file.bytes().finally(() => file.delete()),
+    };
   },
 
   async shareFile(file) {

@@ -1,6 +1,7 @@
 export type InputFile = {
   name: string;
   byteCount: number;
+  /** Call it at most once: reading deletes the picker's copy of the file. */
   readBytes: () => Promise<Uint8Array>;
 };
 

@@ -10,8 +10,6 @@ type Props = { icon: IconName; title: string; subtitle?: string; onPress: () => 
 export function SettingsRow({ icon, title, subtitle, onPress }: Props): ReactNode {
   return (
     <ListRow
-      aria-label={title}
-      accessibilityHint={subtitle}
       leading={<IconTile icon={icon} />}
       title={title}
       subtitle={subtitle}
