@@ -52,23 +52,8 @@ test('Filing details', async ({ page }) => {
   await captureState(page, 'filing-details');
 });
 
-test('Ask for bills', async ({ page }) => {
-  await openScenario(page, 'practice', OVERDUE_TASK_PATH);
-  await clickControl(page, 'Ask for bills');
-  await captureState(page, 'document-request');
-  await clickControl(page, 'Hindi', 'radio');
-  await captureState(page, 'document-request-hindi');
-});
-
-test('Ask for bills without a mobile number', async ({ page }) => {
+test('Party profile with penalties', async ({ page }) => {
   await openScenario(page, 'task-states', '/task/50');
-  await clickControl(page, 'Ask for bills');
-  await captureState(page, 'document-request-no-number');
-});
-
-test('Message template', async ({ page }) => {
-  await openScenario(page, 'empty', '/message-template');
-  await captureState(page, 'message-template');
-  await page.getByLabel('Message', { exact: true }).fill('Hello {name}, please send:\n{returns}');
-  await captureState(page, 'message-template-warning');
+  await clickControl(page, /^Omkar Plastics/);
+  await captureState(page, 'party-penalties');
 });

@@ -1,0 +1,34 @@
+import { expect, test } from '@playwright/test';
+
+import { captureState, clickControl, openScenario } from '../preview';
+
+test('Ask for bills', async ({ page }) => {
+  await openScenario(page, 'practice', '/task/17');
+  await clickControl(page, 'Ask for bills');
+  await captureState(page, 'document-request');
+  await clickControl(page, 'Hindi', 'radio');
+  await captureState(page, 'document-request-hindi');
+});
+
+test('Ask for bills without a mobile number', async ({ page }) => {
+  await openScenario(page, 'task-states', '/task/50');
+  await clickControl(page, 'Ask for bills');
+  await captureState(page, 'document-request-no-number');
+});
+
+test('Ask for bills from a selection', async ({ page }) => {
+  await openScenario(page, 'practice', '/?view=date');
+  await clickControl(page, 'Select');
+  await clickControl(page, /^Select all 5/);
+  await clickControl(page, 'Message');
+  await clickControl(page, 'Open in WhatsApp');
+  await expect(page.getByText('Party 2 of 5')).toBeVisible();
+  await captureState(page, 'document-request-selection');
+});
+
+test('Message template', async ({ page }) => {
+  await openScenario(page, 'empty', '/message-template');
+  await captureState(page, 'message-template');
+  await page.getByLabel('Message', { exact: true }).fill('Hello {name}, please send:\n{returns}');
+  await captureState(page, 'message-template-warning');
+});
