@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DatePicker } from '../../components/inputs/date-picker';
 import { FieldMessage } from '../../components/inputs/field-frame';
@@ -17,9 +17,13 @@ import { useToday } from '../../query-hooks/today';
 import { spacing } from '../../theme/tokens';
 import { useLinkedTask } from './use-linked-task';
 
+const MIN_DATE_FIELD_WIDTH = 190;
+const MIN_TIME_FIELD_WIDTH = 128;
+
 export function FireTimeField({ control }: { control: Control<ReminderValues> }): ReactNode {
   const { clock, DateTimePicker } = useAppContext();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { field, fieldState } = useController({ control, name: 'fireAt' });
   const repeat = useWatch({ control, name: 'repeat' });
   const task = useLinkedTask(control);
@@ -42,7 +46,7 @@ export function FireTimeField({ control }: { control: Control<ReminderValues> })
         onChange={field.onChange}
       />
       <View style={styles.fields}>
-        <View style={styles.dateField}>
+        <View style={[styles.field, { flexBasis: MIN_DATE_FIELD_WIDTH * fontScale }]}>
           <SelectField
             label={repeat === 'NONE' ? 'Date' : 'Start date'}
             icon="calendar-blank-outline"
@@ -50,7 +54,7 @@ export function FireTimeField({ control }: { control: Control<ReminderValues> })
             onPress={() => setOpenPicker('DATE')}
           />
         </View>
-        <View style={styles.timeField}>
+        <View style={[styles.field, { flexBasis: MIN_TIME_FIELD_WIDTH * fontScale }]}>
           <SelectField
             label="Time"
             icon="clock-outline"
@@ -83,7 +87,6 @@ export function FireTimeField({ control }: { control: Control<ReminderValues> })
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
-  dateField: { flex: 3 },
-  timeField: { flex: 2 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,5 +10,5 @@ export function AppLifecycle(): ReactNode {
   const { isLongRenewalRunning } = useAutomaticMaintenance();
   useReconciliationAfterWrites();
   useNotificationResponses();
-  return isLongRenewalRunning && <ProgressDialog title="Adding the new month’s returns…" />;
+  return isLongRenewalRunning && <ProgressDialog title="Adding new returns…" />;
 }
