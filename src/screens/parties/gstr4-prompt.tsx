@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/display/banner';
 import { ProgressDialog } from '../../components/overlays/progress-dialog';
-import { formatCount } from '../../domain/formatting/text-formats';
+import { formatPartyCount } from '../../domain/formatting/text-formats';
 import {
   useDismissGstr4Prompt,
   useEnableGstr4ForAllFilers,
@@ -19,7 +19,7 @@ export function Gstr4Prompt(): ReactNode {
     <>
       <Banner
         icon="calendar-alert-outline"
-        title={`GSTR-4 is off for ${formatCount(partyCount, 'Composition party', 'Composition parties')}`}
+        title={`GSTR-4 is off for ${formatPartyCount(partyCount)}`}
         message="Every Composition dealer owes this annual return by 30 June."
         action={{
           label: partyCount === 1 ? 'Turn on' : 'Turn on for all',

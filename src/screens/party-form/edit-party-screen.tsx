@@ -6,7 +6,7 @@ import { goBack } from '../../components/navigation/go-back';
 import type { Task } from '../../domain/tasks/task';
 import { useParty } from '../../query-hooks/parties';
 import type { SubmitPartyResult } from '../../services/parties/edit-party';
-import { PartyNotFound } from '../parties/party-not-found';
+import { MissingPartyScreen } from '../parties/missing-party-screen';
 import { ReactivationSheet } from '../parties/reactivation-sheet';
 import { PartyForm } from './party-form';
 
@@ -21,7 +21,7 @@ export function EditPartyScreen(): ReactNode {
   }
 
   if (party === undefined) return <Screen />;
-  if (party === null) return <PartyNotFound />;
+  if (party === null) return <MissingPartyScreen />;
   return (
     <>
       <PartyForm key={party.id} partyId={party.id} savedParty={party} onSaved={finishEditing} />

@@ -7,7 +7,7 @@ import { StackHeader } from '../../components/navigation/headers';
 import type { Task } from '../../domain/tasks/task';
 import { useParty, usePartyTasks } from '../../query-hooks/parties';
 import { useEditParty } from '../../query-hooks/party-edits';
-import { PartyNotFound } from '../parties/party-not-found';
+import { MissingPartyScreen } from '../parties/missing-party-screen';
 import { ReactivationSheet } from '../parties/reactivation-sheet';
 import { PartyPenalties } from '../task-detail/party-penalties';
 import { PartyMenu } from './actions/party-menu';
@@ -28,7 +28,7 @@ export function PartyProfileScreen(): ReactNode {
   const editParty = useEditParty({ onSuccess: (result) => setMissedTasks(result.missedTasks) });
   const activateParty = (): void => editParty.mutate({ partyId, values: { active: true } });
 
-  if (party === null) return <PartyNotFound />;
+  if (party === null) return <MissingPartyScreen />;
   if (party === undefined || tasks === undefined) return <Screen />;
 
   return (
