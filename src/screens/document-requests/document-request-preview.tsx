@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from '../../components/buttons/text-button';
+import { AppText } from '../../components/display/app-text';
 import { RowCard } from '../../components/layout/card';
 import { ListRow } from '../../components/layout/list-row';
 import { PartyAvatar } from '../../components/parties/party-avatar';
@@ -17,7 +18,7 @@ export function DocumentRequestPreview({ request }: { request: DocumentRequest }
   const { party, message } = request;
   const { messageLanguage } = useSettings();
   const saveSettings = useSaveSettings();
-  const contactDetails = compact([party.mobileNumber, party.email]).join('\n');
+  const contactLines = compact([party.mobileNumber ?? 'No number saved', party.email]);
 
   return (
     <>
@@ -25,7 +26,11 @@ export function DocumentRequestPreview({ request }: { request: DocumentRequest }
         <ListRow
           leading={<PartyAvatar name={party.name} />}
           title={party.name}
-          subtitle={contactDetails || 'No number saved'}
+          subtitle={contactLines.map((line) => (
+            <AppText key={line} variant="caption" color="secondaryText" numberOfLines={1}>
+              {line}
+            </AppText>
+          ))}
           trailingControl={
             party.mobileNumber === null && (
               <TextButton

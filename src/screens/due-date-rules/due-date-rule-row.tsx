@@ -21,7 +21,7 @@ import { spacing } from '../../theme/tokens';
 
 const RETURN_TYPE_EXPLANATIONS: Record<GstReturnType, string> = {
   GSTR1: 'Lists the sales invoices of the period.',
-  GSTR3B: 'Sums up sales and input credit, and pays the tax.',
+  GSTR3B: 'Totals sales and credit, and pays the tax.',
   CMP08: 'States the quarter’s turnover and pays its tax.',
   PMT06: 'Pays the tax in the months between returns.',
   IFF: 'Uploads business invoices early, so buyers get their credit. It cannot be filed late.',

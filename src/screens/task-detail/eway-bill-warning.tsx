@@ -19,7 +19,7 @@ export function EwayBillWarning({ partyTasks, today }: Props): ReactNode {
       tone="overdue"
       icon="truck-alert-outline"
       title="E-way bills may be blocked"
-      message={`${formatReturn(firstTask)} and ${formatPeriod(secondTask.periodLabel)} are both overdue. Filing them lifts the block.`}
+      message={`${formatReturn(firstTask)} and ${formatPeriod(secondTask.periodLabel)} are both overdue. File the oldest return first.`}
     />
   );
 }
