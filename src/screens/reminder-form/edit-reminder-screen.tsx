@@ -1,11 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/buttons/button';
-import { EmptyState, IconIllustration } from '../../components/display/empty-state';
-import { Screen, ScrollContent } from '../../components/layout/screen';
+import { MissingRecordScreen } from '../../components/layout/missing-record-screen';
 import { goBack } from '../../components/navigation/go-back';
-import { StackHeader } from '../../components/navigation/headers';
 import { useInitialReminderValues } from '../../query-hooks/reminders';
 import { ReminderForm } from './reminder-form';
 
@@ -15,17 +12,11 @@ export function EditReminderScreen(): ReactNode {
   if (values) return <ReminderForm reminderId={reminderId} initialValues={values} isSaved />;
 
   return (
-    <Screen>
-      <StackHeader />
-      <ScrollContent>
-        <EmptyState
-          illustration={<IconIllustration icon="bell-remove-outline" tone="neutral" />}
-          title="Reminder not found"
-          message="It was deleted, on its own or with its party."
-        >
-          <Button label="Go back" onPress={goBack} />
-        </EmptyState>
-      </ScrollContent>
-    </Screen>
+    <MissingRecordScreen
+      icon="bell-remove-outline"
+      title="Reminder not found"
+      message="It was deleted, on its own or with its party."
+      action={{ label: 'Go back', onPress: goBack }}
+    />
   );
 }

@@ -35,7 +35,7 @@ describe('reminder list', () => {
 
   it('restores a deleted reminder on Undo', async () => {
     await renderApp(context, '/reminders');
-    await fireEvent(screen.getByText('Collect bills'), 'accessibilityAction', {
+    await fireEvent(screen.getByRole('button', { name: /10:01/ }), 'accessibilityAction', {
       nativeEvent: { actionName: 'delete' },
     });
     await flushUpdates();
