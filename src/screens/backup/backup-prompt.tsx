@@ -20,7 +20,7 @@ export function BackupPrompt(): ReactNode {
         icon="tray-arrow-up"
         tone="primary"
         title="Time for a backup"
-        message="A month or more of your work is only on this phone."
+        message="Recent work is only on this phone."
         action={{ label: 'Export backup', onPress: startExport }}
         onDismiss={dismissPrompt.mutate}
       />

@@ -19,7 +19,7 @@ function getRecoveryMessage(code: InvalidBackupCode): string {
     case 'UNKNOWN_FORMAT':
       return `A backup’s name starts with “${BACKUP_FILE_NAME_PREFIX}”. To add parties from Excel, use Import on the Parties tab.`;
     default:
-      return 'Export or download the backup again, or choose an earlier one.';
+      return 'Export or download the backup again, or choose one from an earlier day.';
   }
 }
 

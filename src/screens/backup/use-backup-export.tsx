@@ -26,20 +26,20 @@ export function useBackupExport(): BackupExport {
       {openSheet === 'DESTINATION' && (
         <BottomSheet title="Export backup" onDismiss={closeSheet}>
           <SheetMessage>
-            One file holds all your records. Keep a copy off this phone, somewhere private: it has
-            no password.
+            The file holds all your records and has no password. Keep a copy somewhere private, away
+            from this phone.
           </SheetMessage>
           <RowCard>
             <SettingsRow
               icon="share-variant-outline"
               title="Share"
-              subtitle="Send to Drive, email or another phone"
+              subtitle="Drive, email or another phone"
               onPress={shareBackup.mutate}
             />
             <SettingsRow
               icon="folder-outline"
               title="Save to a folder"
-              subtitle="On this phone, an SD card or a USB drive"
+              subtitle="This phone, SD card or USB drive"
               onPress={saveBackup.mutate}
             />
           </RowCard>

@@ -22,7 +22,7 @@ export function DatabaseErrorScreen({ error, onRetry }: Props): ReactNode {
       icon="database-alert-outline"
       tone="overdue"
       title="Could not open your records"
-      message="Nothing has been deleted. Free up some space or restart the phone, then try again. Do not uninstall the app unless you have a backup."
+      message="Nothing has been deleted. Free up some space or restart the phone, then try again. Do not uninstall the app without a backup."
       action={{ label: 'Try again', onPress: onRetry }}
       error={error}
     />

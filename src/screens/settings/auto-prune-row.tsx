@@ -35,7 +35,7 @@ function AutoPruneSheet({ onDismiss }: { onDismiss: () => void }): ReactNode {
               ? `${formatCount(expiredTaskCount, 'record')} will be erased now`
               : 'Nothing is old enough to erase yet'
           }
-          subtitle="Completion time, filing date, ARN and note"
+          subtitle="Time done, filing date, ARN and note"
         />
         <ListRow
           leading={<IconTile icon="check" tone="done" />}
@@ -67,7 +67,7 @@ export function AutoPruneRow(): ReactNode {
       <SwitchRow
         leading={<IconTile icon="broom" />}
         title="Auto-prune history"
-        subtitle={`Delete records older than ${RETENTION_DAY_COUNT} days`}
+        subtitle={`Delete records after ${RETENTION_DAY_COUNT} days`}
         isOn={autoPrune}
         onChange={toggleAutoPrune}
       />

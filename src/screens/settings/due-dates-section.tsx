@@ -14,7 +14,7 @@ export function DueDatesSection(): ReactNode {
         <SettingsRow
           icon="calendar-arrow-right"
           title="Extensions"
-          subtitle="When the government moves a date"
+          subtitle="Dates the government has moved"
           onPress={() => router.navigate('/extensions')}
         />
         <SettingsRow
