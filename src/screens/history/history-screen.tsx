@@ -30,7 +30,7 @@ function ExportButton(): ReactNode {
         label="Export History to Excel"
         onPress={exportHistory.mutate}
       />
-      {exportHistory.isPending && <ProgressDialog title="Preparing the Excel file" />}
+      {exportHistory.isPending && <ProgressDialog title="Preparing the History file" />}
     </>
   );
 }

@@ -95,6 +95,7 @@ type Props = Pick<NodeProps, 'onExpand'> & {
   onComplete: (taskId: TaskId) => void;
 };
 
+/** Compares its props by value, because each refetch builds new items for every party. */
 export const PartyTreeRow = memo(function PartyTreeRow(props: Props): ReactNode {
   const { item, today, onExpand, onComplete } = props;
   switch (item.kind) {
