@@ -14,20 +14,27 @@ function isTaskInScope({ returnType, startYear }: RegisterScope): SQL | undefine
   return and(eq(tasks.returnType, returnType), between(tasks.periodLabel, startMonth, endMonth));
 }
 
+function hasTaskInScope(database: Database, scope: RegisterScope): SQL {
+  const isPartyTask = and(eq(tasks.partyId, parties.id), isTaskInScope(scope));
+  return exists(database.select({ id: tasks.id }).from(tasks).where(isPartyTask));
+}
+
+/** Searches each party's tasks by index, which is faster than scanning every task. */
+export function hasRegisterTasks(database: Database, scope: RegisterScope): boolean {
+  const query = database.select({ id: parties.id }).from(parties);
+  return query.where(hasTaskInScope(database, scope)).limit(1).get() !== undefined;
+}
+
 /** Returns the parties that have a task in `scope`, by name. Without `page`, returns all. */
 export function selectRegisterParties(
   database: Database,
   scope: RegisterScope,
   page?: PageRange,
 ): RegisterParty[] {
-  const partyTasks = database
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(and(eq(tasks.partyId, parties.id), isTaskInScope(scope)));
   const query = database
     .select(pick(getTableColumns(parties), ['id', 'name', 'gstin', 'active']))
     .from(parties)
-    .where(exists(partyTasks))
+    .where(hasTaskInScope(database, scope))
     .orderBy(partyNameOrder, parties.id);
   return (page ? query.limit(page.limit).offset(page.offset) : query).all();
 }

@@ -1,22 +1,21 @@
 import { groupBy } from 'es-toolkit';
 
-import { selectRegisterParties, selectRegisterTasks } from '../database/register-queries';
+import {
+  hasRegisterTasks,
+  selectRegisterParties,
+  selectRegisterTasks,
+} from '../database/register-queries';
 import type { PageRange } from '../domain/page-range';
 import { RETURN_TYPES, type GstReturnType } from '../domain/returns/return-types';
 import { buildRegisterRow, type RegisterRow, type RegisterScope } from '../domain/tasks/register';
 import type { ServiceContext } from './service-context';
-
-const FIRST_ROW: PageRange = { offset: 0, limit: 1 };
 
 /** Lists the return types that have a task in the financial year that starts in `startYear`. */
 export function listRegisterReturnTypes(
   { database }: ServiceContext,
   startYear: number,
 ): GstReturnType[] {
-  return RETURN_TYPES.filter(
-    (returnType) =>
-      selectRegisterParties(database, { returnType, startYear }, FIRST_ROW).length > 0,
-  );
+  return RETURN_TYPES.filter((returnType) => hasRegisterTasks(database, { returnType, startYear }));
 }
 
 /** Without `page`, lists every row. */

@@ -8,7 +8,7 @@ const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 /** A spreadsheet's text prefix. The opening quote of `'A' One Traders` does not match. */
 const TEXT_PREFIX_PATTERN = /^'(?!.*'(\s|$))/;
 
-const BLANK_PATTERN = /^([-–—_. ]*|#?n\.?\/?a\.?|null|#[a-z/0]+[!?])$/i;
+const BLANK_PATTERN = /^([-–—_.: ]*|#?n\.?\/?a\.?|null|#[a-z/0]+[!?])$/i;
 const PLACEHOLDER_PATTERN =
   /^(0|x+|\?+|no|nil+|none|nan|tbd|unknown|not (available|applicable|given)|नहीं|लागू नहीं)$/i;
 const MAX_ABBREVIATED_LENGTH = 30;

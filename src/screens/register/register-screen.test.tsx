@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addParty, buildTask, COMPOSITION, createTestContext } from '../../../test/factories';
+import { addParty, COMPOSITION, createTestContext } from '../../../test/factories';
 import { insertNumberedParties } from '../../../test/numbered-parties';
 import { pressControl, renderApp } from '../../../test/render-app';
 
@@ -18,7 +18,7 @@ describe('RegisterScreen', () => {
 
     await pressControl('Ajanta Hardware, Apr 2027: Due today');
 
-    expect(screen.getByText('Summary return and tax payment for April 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Summary return for April 2027')).toBeOnTheScreen();
   });
 
   it('shows the parties of the chosen return', async () => {

@@ -13,8 +13,10 @@ import {
 import { UnreadableSheetError } from '../../domain/party-sheets/unreadable-sheet-error';
 import { loadCsvParser } from '../spreadsheet-libraries';
 
+/** Stands for any run of two or more spaces. */
+const SPACE_DELIMITER = '  ';
 /** Tab is first, so that a pasted column of names is not split at a comma inside a name. */
-const DELIMITERS = ['\t', ',', ';', '|', ' - '] as const;
+const DELIMITERS = ['\t', ',', ';', '|', ' - ', SPACE_DELIMITER] as const;
 const SAMPLE_CHARACTER_COUNT = 8000;
 /** Excel reads the delimiter from this first line and does not show it as a row. */
 const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?[\t,; ]*\n/i;
@@ -37,7 +39,8 @@ function repairQuotes(text: string, delimiter: string): string {
 }
 
 function splitRows(text: string, delimiter: string): SheetRow[] {
-  const { data } = loadCsvParser().parse<string[]>(repairQuotes(text, delimiter), {
+  const csv = delimiter === SPACE_DELIMITER ? text.replace(/ {2,}/g, delimiter) : text;
+  const { data } = loadCsvParser().parse<string[]>(repairQuotes(csv, delimiter), {
     delimiter,
     newline: '\n',
     preview: MAX_ROW_NUMBER + 1,
@@ -77,7 +80,7 @@ function removeTrailingEmptyRows(text: string): string {
 
 /** Reads CSV, TSV or pasted rows. Throws `UnreadableSheetError`. */
 export function readDelimitedText(text: string): Sheet {
-  const lines = removeTrailingEmptyRows(text.replace(/\r*\n|\r/g, '\n'));
+  const lines = removeTrailingEmptyRows(text.replace(/\r{0,2}\n|\r/g, '\n'));
   const [delimiterLine = '', declaredDelimiter] = DELIMITER_LINE_PATTERN.exec(lines) ?? [];
   const body = lines.slice(delimiterLine.length);
   const rows = splitRows(body, declaredDelimiter ?? detectDelimiter(body));

@@ -37,6 +37,7 @@ describe('ready rows', () => {
     [{ Active: '' }, { active: true }],
     [{ Active: 'TRUE' }, { active: true }],
     [{ Active: 'N' }, { active: false }],
+    [{ Inactive: 'Yes' }, { active: false }],
     [{ Active: '0' }, { active: false }],
     [{ Active: 'Cancelled suo-moto' }, { active: false }],
   ])('reads %j as %j', async (cells, expectedValues) => {
@@ -47,6 +48,10 @@ describe('ready rows', () => {
     [{ GSTIN: '27ABCDE1234F1Z5' }, 'the GSTIN’s last character does not match the rest'],
     [{ GSTIN: '45AAPFU0939F1ZX' }, 'the GSTIN does not start with a state code'],
     [{ GSTIN: '38AAACU5552C1ZG', State: 'Goa' }, 'state is Ladakh, from the GSTIN, not “Goa”'],
+    [
+      { GSTIN: '38AAACU5552C1ZG', 'GSTIN 2': '27AAPFU0939F1ZV' },
+      'another GSTIN, in column D, is not imported',
+    ],
     [{ Mobile: '9876543210 / 9822012345' }, 'only the first mobile number is kept'],
   ])('warns about %j', async (cells, warning) => {
     expect((await previewRow(cells)).readyRows).toMatchObject([{ messages: [warning] }]);

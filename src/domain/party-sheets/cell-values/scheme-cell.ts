@@ -12,7 +12,7 @@ type SchemeTerm = RegistrationType | FilingFrequency;
 /** A field is absent when the cell does not state it. */
 export type StatedScheme = { dealerType?: RegistrationType; filingFrequency?: FilingFrequency };
 
-/** Each pattern matches whole words and is tried in order. The last lists words with no meaning. */
+/** Each pattern matches whole words and is tried in order. A pattern without terms is filler. */
 const VOCABULARY: [pattern: RegExp, ...terms: SchemeTerm[]][] = [
   [/(un|not|non) ?reg(d|istered)?|non? gst(in)?|ur[dp]|अपंजीकृत/, 'UNREGISTERED'],
   [/consumer|b2c|business none|overseas/, 'UNREGISTERED'],
@@ -28,7 +28,7 @@ const VOCABULARY: [pattern: RegExp, ...terms: SchemeTerm[]][] = [
   [/month(ly)?|mn?th(ly)?|montly|mly|mon|m|मासिक|मंथली/, 'MONTHLY'],
   [/quar?ter(ly)?|quartely|qr?tr?(ly)?|qly|q|तिमाही|त्रैमासिक/, 'QUARTERLY'],
   [/dealer|scheme|tax|(tax)?payer|regd|registered|business|gst|under|levy|unit|developer/],
-  [/operator|filer|filing|returns?|and|डीलर|योजना|स्कीम|करदाता|पंजीकृत/],
+  [/u s 10|operator|filer|filing|returns?|and|डीलर|योजना|स्कीम|करदाता|पंजीकृत/],
 ];
 
 const PHRASES = VOCABULARY.map(([pattern, ...terms]) => ({

@@ -18,7 +18,9 @@ export function findValueField(cell: string): SheetField | undefined {
   if (scheme?.dealerType) return 'dealerType';
   if (scheme?.filingFrequency) return 'filingFrequency';
 
-  if (listMobileNumbers(cell).length > 0 || hasLostDigits(cell)) return 'mobileNumber';
+  // A password can contain a mobile number, so the cell must have nothing but numbers.
+  const isMobileCell = /^[\d\s+().,;/-]+$/.test(cell) && listMobileNumbers(cell).length > 0;
+  if (isMobileCell || hasLostDigits(cell)) return 'mobileNumber';
   if (listEmails(cell).length > 0) return 'email';
   if (parseRegistrationStatusCell(cell) !== undefined) return 'active';
   // A state code without a name is indistinguishable from a serial number.

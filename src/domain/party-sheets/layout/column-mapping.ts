@@ -1,8 +1,8 @@
-import { maxBy, sortBy, uniqBy, without } from 'es-toolkit';
+import { maxBy, orderBy, uniq, uniqBy, without } from 'es-toolkit';
 
 import { parseSchemeCell } from '../cell-values/scheme-cell';
 import type { ColumnMapping, SheetField } from '../sheet-fields';
-import { isUnrelatedLabel, listLabelMatches } from './header-labels';
+import { isPersonLabel, isUnrelatedLabel, listLabelMatches } from './header-labels';
 import type { SheetColumn } from './sheet-columns';
 
 type Sample = SheetColumn['samples'][number];
@@ -34,9 +34,9 @@ function hasSeveralWords({ text }: Sample): boolean {
   return /\s/.test(text);
 }
 
-/** Also matches a word in a script that has no capitals. */
-function isCapitalizedWord({ text }: Sample): boolean {
-  return /^(\p{Lu}\p{Ll}+|[\p{Lo}\p{M}]+)$/u.test(text);
+/** Matches a phrase, a capitalized word, or a word in a script that has no capitals. */
+function isPlainName(sample: Sample): boolean {
+  return hasSeveralWords(sample) || /^[\p{Lu}\p{Lo}][\p{L}\p{M}]*$/u.test(sample.text);
 }
 
 function isScheme({ field }: Sample): boolean {
@@ -55,55 +55,64 @@ function hasFieldValues(column: SheetColumn, field: SheetField): boolean {
         column.samples.some(({ text }) => parseSchemeCell(text)?.[field] !== undefined)
       );
     default:
-      return getShare(column, (sample) => sample.field === field) >= MIN_SHARE;
+      return getFieldShare(column, field) >= MIN_SHARE;
   }
+}
+
+function getFieldShare(column: SheetColumn, field: SheetField): number {
+  return getShare(column, (sample) => sample.field === field);
 }
 
 /** Among the columns labelled as `field`, prefers one that has its values. */
 function findColumnByLabel(columns: SheetColumn[], field: SheetField): SheetColumn | undefined {
   const candidates = columns.flatMap((column) => {
     const match = listLabelMatches(column.label).find((labelMatch) => labelMatch.field === field);
-    return match ? [{ column, ...match, hasValues: hasFieldValues(column, field) }] : [];
+    const hasValues = hasFieldValues(column, field);
+    return match && (hasValues || !match.isAmbiguous)
+      ? [{ column, hasValues, rank: match.rank, share: getFieldShare(column, field) }]
+      : [];
   });
-  const rankedCandidates = sortBy(candidates, ['rank']);
-  const bestCandidate =
-    rankedCandidates.find(({ hasValues }) => hasValues) ??
-    rankedCandidates.find(({ isAmbiguous }) => !isAmbiguous);
-  return bestCandidate?.column;
+  return orderBy(candidates, ['hasValues', 'rank', 'share'], ['desc', 'asc', 'desc'])[0]?.column;
 }
 
-/** Single letters, such as M for male, are not evidence without a label. */
+/** One repeated letter, such as M for male, does not identify a column. */
+function hasOnlyOneLetter({ samples }: SheetColumn): boolean {
+  const values = samples.filter(({ field }) => field !== undefined).map(({ text }) => text);
+  return uniq(values).join('').length === 1;
+}
+
 function findColumnByValues(columns: SheetColumn[], field: SheetField): SheetColumn | undefined {
   const candidates = columns.filter(
     (column) =>
-      !isUnrelatedLabel(column.label) &&
-      hasFieldValues(column, field) &&
-      column.samples.some((sample) => sample.field !== undefined && sample.text.length > 1),
+      !isUnrelatedLabel(column.label) && hasFieldValues(column, field) && !hasOnlyOneLetter(column),
   );
-  return maxBy(candidates, (column) => getShare(column, (sample) => sample.field === field));
+  return maxBy(candidates, (column) => getFieldShare(column, field));
 }
 
 /**
  * User ids and passwords are single words. A column of single words is therefore accepted only when
- * it precedes every mapped column and each word is a capitalized word of letters alone.
+ * it precedes the GSTIN or the dealer type, and each word is capitalized and has only letters.
  */
 function findNameColumnByValues(
   columns: SheetColumn[],
-  mapping: ColumnMapping,
+  { gstin, dealerType }: ColumnMapping,
 ): SheetColumn | undefined {
-  const firstMappedIndex = Math.min(...Object.values(mapping));
-  const distinctTextColumns = columns.filter(
-    (column) =>
-      !isUnrelatedLabel(column.label) &&
-      hasFieldValues(column, 'name') &&
-      uniqBy(column.samples, ({ text }) => text).length >= column.samples.length * MIN_SHARE,
-  );
-  return distinctTextColumns.find(
-    (column) =>
-      getShare(column, hasSeveralWords) >= MIN_SHARE ||
-      (column.index < firstMappedIndex &&
-        column.samples.every((sample) => hasSeveralWords(sample) || isCapitalizedWord(sample))),
-  );
+  const keyIndexes = [gstin, dealerType].filter((index) => index !== undefined);
+  const candidates = columns
+    .filter((column) => !isUnrelatedLabel(column.label) && hasFieldValues(column, 'name'))
+    .map((column) => ({
+      column,
+      isParty: !isPersonLabel(column.label),
+      isVaried: uniqBy(column.samples, ({ text }) => text).length > column.samples.length / 2,
+      isLeading: keyIndexes.length === 0 || column.index < Math.max(...keyIndexes),
+      hasPhrases: getShare(column, hasSeveralWords) >= MIN_SHARE,
+    }))
+    .filter(
+      ({ column, isLeading, hasPhrases }) =>
+        hasPhrases || (isLeading && column.samples.every(isPlainName)),
+    );
+  return orderBy(candidates, ['isParty', 'isLeading', 'isVaried', 'hasPhrases'], ['desc'])[0]
+    ?.column;
 }
 
 /** Maps by label first, then by values. Notes are mapped only by label. */

@@ -19,7 +19,7 @@ const LABEL_RULES: LabelRule[] = [
   { field: 'name', pattern: /^(company|organi[sz]ation)name$|^namecompany$/ },
   { field: 'name', pattern: /^(party)?(names?|naam)$|^(party|व्यापारी|कंपनी)?नाम$/ },
   { field: 'name', pattern: /^(party|particulars)$/, isAmbiguous: true },
-  { field: 'name', pattern: /^(trade(name)?)?(legal|registered)(name|trade|business)+(aspergst|asperpan)?$/ },
+  { field: 'name', pattern: /^(trade(name)?)?(legal|registered)(name|trade|business)+$/ },
   { field: 'name', pattern: /^(firm|company|dealer|taxpayer|accountname)$/, isAmbiguous: true },
   { field: 'gstin', pattern: /^(party)?(gstin|gstn|gsttin|gstidentification)(uin|gstin)?$/ },
   { field: 'gstin', pattern: /^(party)?gst(in)?(reg|regn|registration)?(no|num|number|id)$|^जीएसटी(आईएन|एन|नंबर|नं|संख्या)$/ },
@@ -36,7 +36,7 @@ const LABEL_RULES: LabelRule[] = [
   { field: 'mobileNumber', pattern: /^(contact|telephone|tel|संपर्क)$/, isAmbiguous: true },
   { field: 'email', pattern: /^(party|registered|contact)?e?mail(id|address)?1?$|^ईमेल/ },
   { field: 'notes', pattern: /^(notes?|remarks?|comments?|टिप्पणी|नोट|नोट्स)+$/ },
-  { field: 'active', pattern: /^(is)?active(inactive|status)?$|^सक्रिय$/ },
+  { field: 'active', pattern: /^(is)?(active|inactive|cancelled)+(status)?$|^सक्रिय$/ },
   { field: 'active', pattern: /^(party|gst|gstin|registration)?status$|^स्थिति$/, isAmbiguous: true },
 ];
 
@@ -55,7 +55,7 @@ function splitLabel(label: string): string[] {
 
 /** Converts "Name of the Client (required)" to "nameparty". */
 function toLabelKey(label: string): string {
-  return splitLabel(label.replace(/\([^()]*\)/g, ' '))
+  return splitLabel(label.replace(/\([^()]*\)|\bas per .*/gi, ' '))
     .filter((word) => !FILLER_WORDS.includes(word))
     .map((word) => word.replace(PARTY_SYNONYM_PATTERN, 'party'))
     .join('');
@@ -83,6 +83,11 @@ export function listLabelMatches(label: string): LabelMatch[] {
 /** Counts the distinct fields that `labels` name. */
 export function countLabelledFields(labels: string[]): number {
   return new Set(labels.flatMap((label) => listLabelMatches(label)[0]?.field ?? [])).size;
+}
+
+/** Whether `label` names a person connected with the party, such as its contact. */
+export function isPersonLabel(label: string): boolean {
+  return /contact|person|proprietor|owner|signatory|accountant/i.test(label);
 }
 
 export function isKnownLabel(label: string): boolean {

@@ -3,7 +3,14 @@ import { maxBy, range } from 'es-toolkit';
 import { isGstinCell, parseGstinCell } from '../cell-values/gstin-cell';
 import { findValueField } from '../cell-values/value-field';
 import { listFilledCells, MAX_HEADER_ROW_NUMBER, type SheetRow } from '../sheet';
-import { countLabelledFields, isCredentialLabel, isKnownLabel } from './header-labels';
+import {
+  countLabelledFields,
+  isCredentialLabel,
+  isKnownLabel,
+  isPersonLabel,
+  isUnrelatedLabel,
+  listLabelMatches,
+} from './header-labels';
 
 export type SheetHeader = {
   /** The label of each column. */
@@ -16,7 +23,6 @@ const NO_HEADER: SheetHeader = { labels: [], rowNumber: 0 };
 
 /** A lower label that only completes the upper one. */
 const SUFFIX_PATTERN = /^(no\.?|number|id|code)$/i;
-const OTHER_ENTITY_PATTERN = /contact|person|proprietor|owner|signatory|bank|staff/i;
 
 function countValues(row: SheetRow): number {
   return row.filter((cell) => findValueField(cell) !== undefined).length;
@@ -26,7 +32,9 @@ function countValues(row: SheetRow): number {
 export function countHeaderFields(row: SheetRow): number {
   if (row.some(isGstinCell)) return 0;
   const fieldCount = countLabelledFields(row.filter((cell) => !findValueField(cell)));
-  return fieldCount > countValues(row) ? fieldCount : 0;
+  // "Active" and "QRMP" are both labels and values.
+  const hasOnlyLabels = listFilledCells(row).every((cell) => listLabelMatches(cell).length > 0);
+  return hasOnlyLabels || fieldCount > countValues(row) ? fieldCount : 0;
 }
 
 /** A row that names only one field could be a party, so it counts only above all the values. */
@@ -53,7 +61,8 @@ function isTwoRowHeader(upperRow: SheetRow, lowerRow: SheetRow): boolean {
 /** Keeps `groupLabel` where it completes `label`, as in "GST No.", or makes it another's name. */
 function qualifyLabel(groupLabel: string, label: string): string {
   const fullLabel = `${groupLabel} ${label}`.trim();
-  const isOtherName = /name/i.test(label) && OTHER_ENTITY_PATTERN.test(groupLabel);
+  const isOtherName =
+    /name/i.test(label) && (isPersonLabel(groupLabel) || isUnrelatedLabel(groupLabel));
   const isQualified = countLabelledFields([fullLabel]) > 0 || isCredentialLabel(fullLabel);
   return isQualified || isOtherName ? fullLabel : label;
 }

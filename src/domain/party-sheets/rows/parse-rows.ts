@@ -1,8 +1,9 @@
 import { delay, median } from 'es-toolkit';
 
 import type { ProgressListener } from '../../backup/validate-backup';
+import { findGstin } from '../cell-values/gstin-cell';
 import type { SheetLayout } from '../layout/sheet-layout';
-import { hasContent, MAX_HEADER_ROW_NUMBER } from '../sheet';
+import { formatColumnLetter, hasContent, MAX_HEADER_ROW_NUMBER, type SheetRow } from '../sheet';
 import type { ImportRow, RowOptions } from './import-row';
 import { findNonPartyReason, isTitleRow } from './non-party-rows';
 import { readDraft } from './read-draft';
@@ -19,6 +20,17 @@ function getExpectedCellCount({ sheet, header }: SheetLayout): number {
   if (header.rowNumber === 0) return Infinity;
   const firstRows = sheet.rows.slice(0, MAX_HEADER_ROW_NUMBER).filter(hasContent);
   return Math.max(header.labels.length, Math.floor(median(firstRows.map((row) => row.length))));
+}
+
+/** A GSTIN in an unmapped column can belong to a second list beside the first. */
+function listUnreadGstinWarnings(row: SheetRow, { columns, mapping }: SheetLayout): string[] {
+  const mappedGstins = Object.values(mapping).map((index) => findGstin(row[index] ?? ''));
+  return columns
+    .filter(({ index }) => {
+      const gstin = findGstin(row[index] ?? '');
+      return gstin !== undefined && !mappedGstins.includes(gstin);
+    })
+    .map(({ index }) => `another GSTIN, in column ${formatColumnLetter(index)}, is not imported`);
 }
 
 /** Returns `undefined` for the header, a title and a row whose mapped cells are all empty. */
@@ -41,7 +53,8 @@ function parseRow(
 
   const hasExtraCells = hasContent(row.slice(expectedCellCount));
   const errors = hasExtraCells ? [EXTRA_CELLS_ERROR, ...reading.errors] : reading.errors;
-  return validateRow(rowNumber, { ...reading, errors }, options);
+  const warnings = [...reading.warnings, ...listUnreadGstinWarnings(row, layout)];
+  return validateRow(rowNumber, { ...reading, errors, warnings }, options);
 }
 
 /** Parses each row on its own, yielding to the event loop between chunks. */
