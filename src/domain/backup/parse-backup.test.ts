@@ -78,6 +78,7 @@ describe('parseBackup', () => {
     [{ editedDueDate: '11/05/2027' }, 'INVALID_DATE'],
     [{ status: 'DONE', completedAt: '2027-04-31T04:30:00.000Z' }, 'INVALID_DATE'],
     [{ status: 'DONE', completedAt: '2027-05-01T10:00:00' }, 'INVALID_DATE'],
+    [{ filingDate: { toString: 1 } }, 'INVALID_DATE'],
     [{ returnType: 'GSTR2' }, 'INVALID_FIELD'],
     [{ periodLabel: '2027-Q5' }, 'INVALID_FIELD'],
     [{ status: 'FILED' }, 'INVALID_FIELD'],
@@ -110,7 +111,7 @@ describe('parseBackup', () => {
   it.each([
     [
       { trackingStartDate: '2027-02-30' },
-      'Party “Kaveri Medicals” has an impossible date in “trackingStartDate”: “2027-02-30”.',
+      'Party “Kaveri Medicals” has an impossible or reformatted date in “trackingStartDate”: “2027-02-30”.',
     ],
     [
       { tasks: [buildBackupTask(), buildBackupTask()] },
@@ -118,7 +119,7 @@ describe('parseBackup', () => {
     ],
     [
       { tasks: [buildBackupTask({ editedDueDate: '2027-06-31' })] },
-      'Party “Kaveri Medicals” has an impossible date in “tasks.editedDueDate”: “2027-06-31”.',
+      'Party “Kaveri Medicals” has an impossible or reformatted date in “tasks.editedDueDate”: “2027-06-31”.',
     ],
     [{ tasks: [['GSTR1', '2027-04']] }, 'Party “Kaveri Medicals” has a wrong value in “tasks”.'],
     [{ tasks: undefined }, 'Party “Kaveri Medicals” has no “tasks”.'],

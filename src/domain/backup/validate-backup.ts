@@ -21,7 +21,8 @@ const MAX_QUOTED_VALUE_LENGTH = 80;
 export type ProgressListener = (progress: number) => void;
 
 function quoteValue(value: unknown): string {
-  return `“${String(value).slice(0, MAX_QUOTED_VALUE_LENGTH)}”`;
+  const text = isString(value) ? value : JSON.stringify(value);
+  return `“${text.slice(0, MAX_QUOTED_VALUE_LENGTH)}”`;
 }
 
 /** `subject` names the validated value at the start of the user's message. */
@@ -35,7 +36,7 @@ function convertValidationError(error: Joi.ValidationError, subject: string): In
     case 'date.base':
       return new InvalidBackupError(
         'INVALID_DATE',
-        `${subject} has an impossible date in ${fieldName}: ${quoteValue(value)}.`,
+        `${subject} has an impossible or reformatted date in ${fieldName}: ${quoteValue(value)}.`,
       );
     case 'array.unique':
       return new InvalidBackupError(
