@@ -1,4 +1,4 @@
-import { pick, sortBy } from 'es-toolkit';
+import { once, pick, sortBy } from 'es-toolkit';
 
 import { selectPartiesByName } from '../src/database/sheet-queries';
 import { toIsoMonth } from '../src/domain/calendar/dates';
@@ -52,7 +52,8 @@ async function importPartyFile(context: ServiceContext, file: InputFile): Promis
 }
 
 /** Imports `file` into an empty in-memory database on a fake iPhone that allows notifications. */
-export async function runImportDryRun(file: InputFile, now: string): Promise<DryRunReport> {
+export async function runImportDryRun(inputFile: InputFile, now: string): Promise<DryRunReport> {
+  const file = { ...inputFile, readBytes: once(inputFile.readBytes) };
   const context = await createServiceContext(await createFakeServiceDependencies(now));
   const importFile = (await isBackupFile(file)) ? importBackupFile : importPartyFile;
   const { parties, rejectedRows } = await importFile(context, file);

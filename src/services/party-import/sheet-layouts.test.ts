@@ -147,6 +147,7 @@ describe('column detection', () => {
       { name: 0, dealerType: 1, filingFrequency: 2 },
     ],
     ['a label that is also a value', 'Name,Active\nLeh Stores,Y\nKaveri,N', { name: 0, active: 1 }],
+    ['GST ID as the GSTIN', 'Name,GST ID\nLeh Stores,38AAACU5552C1ZG', { name: 0, gstin: 1 }],
     ['a one-word name', 'Kaveri,Regular', { name: 0, dealerType: 1 }],
   ])('maps %s', async (_description, text, expectedMapping) => {
     expect((await readLayout(text)).mapping).toEqual(expectedMapping);
@@ -172,7 +173,7 @@ describe('column detection', () => {
 
   it.each([
     ['a labelled passphrase', 'GSTIN,GST-PASS\n38AAACU5552C1ZG,Open Sesame Now'],
-    ['a labelled user name', 'GSTIN,UserName\n38AAACU5552C1ZG,Leh Stores'],
+    ['a labelled user name', 'GSTIN,GSTUSERNAME\n38AAACU5552C1ZG,Leh Stores'],
     ['unlabelled credentials', '38AAACU5552C1ZG,leh_stores38,Leh@9876543210'],
     ['an unlabelled one-word password', '38AAACU5552C1ZG,Welcome'],
   ])('maps nothing to %s', async (_description, text) => {

@@ -81,11 +81,11 @@ function hasOnlyOneLetter({ samples }: SheetColumn): boolean {
   return uniq(values).join('').length === 1;
 }
 
+/** A GSTIN is unmistakable, so it is accepted under any label, such as "GST ID" or "GSTIN/PAN". */
 function findColumnByValues(columns: SheetColumn[], field: SheetField): SheetColumn | undefined {
-  const candidates = columns.filter(
-    (column) =>
-      !isUnrelatedLabel(column.label) && hasFieldValues(column, field) && !hasOnlyOneLetter(column),
-  );
+  const candidates = columns
+    .filter(({ label }) => field === 'gstin' || !isUnrelatedLabel(label))
+    .filter((column) => hasFieldValues(column, field) && !hasOnlyOneLetter(column));
   return maxBy(candidates, (column) => getFieldShare(column, field));
 }
 

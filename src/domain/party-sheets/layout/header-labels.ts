@@ -10,8 +10,9 @@ type LabelRule = {
 };
 
 /** A lower `rank` is the better label for `field`. */
-export type LabelMatch = Omit<LabelRule, 'pattern'> & { rank: number };
+type LabelMatch = Omit<LabelRule, 'pattern'> & { rank: number };
 
+/** Of a field's rules, the earlier one is preferred: Trade name, then Name, then Legal name. */
 // prettier-ignore
 const LABEL_RULES: LabelRule[] = [
   { field: 'name', pattern: /^(trade|trading|display|firm|business|shop)name$|^name(firm|business|shop|concern)$|^(फर्म|दुकान|व्यापार)नाम$/ },
@@ -44,7 +45,7 @@ const FILLER_WORDS = ['of', 'the', 's', 'का', 'की', 'के'];
 const PARTY_SYNONYM_PATTERN =
   /^((client|customer|vendor|supplier|assessee|ledger)s?|parties|entity|पार्टी|ग्राहक|क्लाइंट)/;
 const CREDENTIAL_PATTERN =
-  /\b(pass(word|wd|code)?s?|pwd?|psw|user(name|id)?|log ?in|credentials?|otp|pin|secret)\b|^((gst|portal) )?id$|पासवर्ड|यूजर|लॉगिन/;
+  /pass(word|wd|code)|user(name|id)|log ?in|\b(pass|pwd?|psw|user|credentials?|otp|pin|secret)\b|^((gst|portal) )?id$|पासवर्ड|यूजर|लॉगिन/;
 /** Columns whose values can look like a field's: a city like a state, a fee cycle like a frequency. */
 const UNRELATED_PATTERN =
   /\b(address|city|district|country|pan|tan|aadhaa?r|bank|account|a c|ifsc|fees?|billing|payment|amount|turnover|tds|itr|dsc|date|group|staff|assigned|(s|sr|sl|serial) no)\b|पता|शहर/;

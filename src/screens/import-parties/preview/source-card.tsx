@@ -19,7 +19,7 @@ export function SourceCard({
     <RowCard>
       <ListRow
         title={source.name}
-        subtitle={`${formatCount(rows.length, 'row')} · ${formatCount(columnCount, 'column')} matched`}
+        subtitle={`${formatCount(rows.length, 'row')} · ${formatCount(columnCount, 'column')} used`}
         leading={<IconTile icon="file-excel-outline" tone="done" />}
         trailingControl={<TextButton label="Columns" onPress={onEditColumns} />}
       />
