@@ -40,20 +40,45 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
 }
 
+/** Runs in the page. Approximates a phone's 200% text setting, which a browser does not have. */
+function doubleTextSize() {
+  const elements = [
+    ...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea'),
+  ]
+    .filter((element) => !element.parentElement.closest('[aria-hidden="true"], [role="tablist"]'))
+    .filter((element) => getComputedStyle(element).fontFamily.includes('Inter'));
+  const keyframes = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { fontSize: `calc(2 * ${fontSize})`, lineHeight: `calc(2 * ${lineHeight})` };
+  });
+  // An animation overrides the styles without changing the attributes that React owns.
+  return elements.map((element, index) => element.animate(keyframes[index], { fill: 'forwards' }));
+}
+
+async function captureScreenshot(page, variantName, stateName) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${variantName}/${stateName}.png` });
+}
+
+async function captureLargeText(page, stateName) {
+  const animations = await page.evaluateHandle(doubleTextSize);
+  await captureScreenshot(page, 'large-text', stateName);
+  await animations.evaluate((list) => list.forEach((animation) => animation.cancel()));
+}
+
 /**
  * Writes `screenshots/<scheme>-<width>/<stateName>.png` for both color schemes and both viewports,
- * and fails the test on a serious or critical axe violation in either scheme.
+ * and `screenshots/large-text/<stateName>.png`. Fails the test on a serious or critical axe
+ * violation in either scheme.
  */
 export async function captureState(page, stateName) {
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({
-        path: `screenshots/${colorScheme}-${viewport.width}/${stateName}.png`,
-      });
+      await captureScreenshot(page, `${colorScheme}-${viewport.width}`, stateName);
     }
     expect.soft(await listSeriousViolations(page), `${stateName} (${colorScheme})`).toEqual([]);
   }
+  await captureLargeText(page, stateName);
 }
