@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'latency', testDir: 'e2e/latency' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { reducedMotion: 'reduce' } },
   ],
   webServer: {

@@ -9,7 +9,7 @@ export function isInList(column: SQLWrapper, values: (string | number)[]): SQL {
 }
 
 /** Matches `searchText` literally, ignoring ASCII letter case. `%` and `_` are not wildcards. */
-export function containsText(column: SQLWrapper, searchText: string): SQL {
+function containsText(column: SQLWrapper, searchText: string): SQL {
   const pattern = `%${searchText.replace(/[\\%_]/g, '\\$&')}%`;
   return sql`${column} like ${pattern} escape '\\'`;
 }
