@@ -56,7 +56,8 @@ export function buildNotificationPlan({
   const priorityBriefings = briefings
     .filter(({ isDueDay }) => isDueDay)
     .slice(0, PRIORITY_BRIEFING_COUNT);
-  const { nextRequests, laterRequests } = buildReminderRequests(reminders, now, capacity);
+  const remainingCapacity = capacity - priorityBriefings.length;
+  const { nextRequests, laterRequests } = buildReminderRequests(reminders, now, remainingCapacity);
   const requestsByPriority: NotificationRequest[] = [
     ...priorityBriefings,
     ...nextRequests,

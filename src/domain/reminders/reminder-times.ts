@@ -6,7 +6,7 @@ import type { Reminder } from './reminder';
 const REPEAT_UNITS = { DAILY: 'day', WEEKLY: 'week', MONTHLY: 'month' } as const;
 
 /** Adds whole intervals to the first occurrence, so a short month does not shift later months. */
-export function getNextOccurrence(
+function getNextOccurrence(
   { fireAt, repeat }: Pick<Reminder, 'fireAt' | 'repeat'>,
   after: IsoInstant,
 ): IsoInstant | null {
@@ -15,9 +15,11 @@ export function getNextOccurrence(
 
   const unit = REPEAT_UNITS[repeat];
   const firstOccurrence = dayjs(fireAt);
-  let intervalCount = dayjs(after).diff(firstOccurrence, unit);
-  while (!firstOccurrence.add(intervalCount, unit).isAfter(after)) intervalCount += 1;
-  return firstOccurrence.add(intervalCount, unit).toISOString();
+  const elapsedIntervalCount = dayjs(after).diff(firstOccurrence, unit);
+  for (let intervalCount = elapsedIntervalCount; ; intervalCount += 1) {
+    const occurrence = firstOccurrence.add(intervalCount, unit).toISOString();
+    if (occurrence > after) return occurrence;
+  }
 }
 
 /** Returns the earlier of the next occurrence and the end of a running snooze. */
