@@ -4,6 +4,8 @@ import type { SqliteConnection } from '../src/ports/sqlite-connection';
 
 export function openNodeSqliteConnection(filePath: string): SqliteConnection {
   const database = new DatabaseSync(filePath, { returnArrays: true });
+  // expo-sqlite compiles SQLite with this default.
+  database.exec('pragma temp_store = memory');
   return {
     runStatement: (sql, parameters) => ({
       changes: Number(database.prepare(sql).run(...parameters).changes),

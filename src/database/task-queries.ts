@@ -27,6 +27,8 @@ export function insertExpectedTasks(
   expectedTasks: ExpectedTask[],
   createdAt: IsoInstant,
 ): void {
+  // Sorted ids fill the indexes in order, which writes each page once.
+  const sortedPartyIds = [...partyIds].sort();
   // `where true` stops SQLite from parsing `on conflict` as the condition of the join.
   database.run(sql`
     with expected as materialized (
@@ -37,7 +39,7 @@ export function insertExpectedTasks(
     insert into ${tasks} (party_id, created_at, return_type, period_label, period_start,
       statutory_due_date, extended_due_date, due_date)
     select party.value, ${createdAt}, expected.*
-    from json_each(${JSON.stringify(partyIds)}) as party cross join expected
+    from json_each(${JSON.stringify(sortedPartyIds)}) as party cross join expected
     where true
     on conflict do nothing
   `);

@@ -50,6 +50,14 @@ export function getLastDate(month: IsoMonth): IsoDate {
   return dayjs(month).endOf('month').format(ISO_DATE_FORMAT);
 }
 
+export function getEarlierDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first < second ? first : second;
+}
+
+export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first > second ? first : second;
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return dayjs(date).add(dayCount, 'day').format(ISO_DATE_FORMAT);
 }

@@ -2,7 +2,9 @@ import { sortBy } from 'es-toolkit';
 
 import {
   addMonths,
+  getEarlierDate,
   getFirstDate,
+  getLaterDate,
   toIsoMonth,
   type IsoDate,
   type IsoMonth,
@@ -38,6 +40,18 @@ export function getFilingCalendar(party: Party, allExtensions: Extension[]): Fil
     optionalReturns: party.optionalReturns,
     trackingStartDate: party.trackingStartDate,
     extensions: allExtensions.filter(({ scope }) => isPartyInScope(scope, party)),
+  };
+}
+
+/** Returns a calendar whose expected tasks are those of `calendar` due on or after `fromDate`. */
+export function trimFilingCalendar(calendar: FilingCalendar, fromDate: IsoDate): FilingCalendar {
+  return {
+    ...calendar,
+    trackingStartDate: getLaterDate(calendar.trackingStartDate, fromDate),
+    optionalReturns: calendar.optionalReturns.map(({ returnType, enabledFromDate }) => ({
+      returnType,
+      enabledFromDate: getLaterDate(enabledFromDate, fromDate),
+    })),
   };
 }
 
@@ -122,7 +136,7 @@ function getFirstTrackedMonth(calendar: FilingCalendar): IsoMonth {
   const earliestDate = calendar.extensions
     .filter(({ extendedDueDate }) => extendedDueDate >= calendar.trackingStartDate)
     .flatMap((extension) => findOwedTask(calendar, extension)?.statutoryDueDate ?? [])
-    .reduce((earliest, date) => (date < earliest ? date : earliest), calendar.trackingStartDate);
+    .reduce(getEarlierDate, calendar.trackingStartDate);
   return toIsoMonth(earliestDate);
 }
 

@@ -20,12 +20,25 @@ describe('renewTasks', () => {
   it('fills the months that were skipped', async () => {
     const context = await createTestContext('2027-05-05T10:00');
     const party = addParty(context);
+    renewTasks(context);
     context.clock.setNow('2028-08-01T10:00');
 
     renewTasks(context);
 
     // Two returns a month, due from May 2027 through July 2029.
     expect(listFormattedTasks(context, party)).toHaveLength(54);
+  });
+
+  it('extends the rolling year after a renewal under a clock that was set ahead', async () => {
+    const context = await createTestContext('2030-01-05T10:00');
+    renewTasks(context);
+    context.clock.setNow('2027-05-05T10:00');
+    const party = addParty(context);
+    context.clock.setNow('2027-06-01T10:00');
+
+    renewTasks(context);
+
+    expect(listFormattedTasks(context, party).at(-1)).toBe('2028-05-20 GSTR3B 2028-04');
   });
 
   it('removes no task after the clock is set back', async () => {

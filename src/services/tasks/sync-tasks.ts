@@ -7,8 +7,13 @@ import {
   selectPartyTasks,
   updateTasks,
 } from '../../database/task-queries';
+import type { IsoDate } from '../../domain/calendar/dates';
 import type { Party } from '../../domain/parties/party';
-import { getFilingCalendar, listExpectedTasks } from '../../domain/tasks/expected-tasks';
+import {
+  getFilingCalendar,
+  listExpectedTasks,
+  trimFilingCalendar,
+} from '../../domain/tasks/expected-tasks';
 import type { ReturnKey } from '../../domain/tasks/task';
 import { calculateTaskDiff, type TaskDiff } from '../../domain/tasks/task-diff';
 import { getCurrentInstant, getToday, type ServiceContext } from '../service-context';
@@ -55,15 +60,22 @@ export function syncTasks(context: ServiceContext, change: PartyChange): void {
 
 /**
  * Inserts the expected tasks that the active members of `parties` lack, with one statement for each
- * distinct filing calendar. Runs in the caller's transaction.
+ * distinct filing calendar. Skips tasks due before `fromDate`. Runs in the caller's transaction.
  */
-export function insertMissingTasks(context: ServiceContext, parties: Party[]): void {
+export function insertMissingTasks(
+  context: ServiceContext,
+  parties: Party[],
+  fromDate?: IsoDate,
+): void {
   const today = getToday(context);
   const createdAt = getCurrentInstant(context);
   const extensions = selectExtensions(context.database);
   const partiesByCalendar = groupBy(
     parties.filter((party) => party.active),
-    (party) => JSON.stringify(getFilingCalendar(party, extensions)),
+    (party) => {
+      const calendar = getFilingCalendar(party, extensions);
+      return JSON.stringify(fromDate ? trimFilingCalendar(calendar, fromDate) : calendar);
+    },
   );
 
   for (const [calendarJson, calendarParties] of Object.entries(partiesByCalendar)) {
