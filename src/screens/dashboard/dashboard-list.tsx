@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppList } from '../../components/layout/app-list';
 import type { TaskId } from '../../domain/tasks/task';
 import { useCompleteTasks } from '../../query-hooks/task-edits';
 import type { Dashboard } from '../../services/dashboard/load-dashboard';
@@ -97,7 +97,7 @@ export function DashboardList({ dashboard, state }: Props): ReactNode {
   }
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       testID="dashboard-list"
       data={items}
@@ -105,9 +105,7 @@ export function DashboardList({ dashboard, state }: Props): ReactNode {
       getItemType={(item) => item.kind}
       renderItem={renderItem}
       onEndReached={view === 'party' ? partyTree.loadNextPage : undefined}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, items.length > 0 && styles.toastClearance]}
       ListHeaderComponent={<ListHeader dashboard={dashboard} state={state} />}
       ListHeaderComponentStyle={styles.header}

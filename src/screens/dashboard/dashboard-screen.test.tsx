@@ -68,6 +68,18 @@ describe('party tree', () => {
     expect(listPartyNames()).toEqual(['Party 00003']);
   });
 
+  it('ignores a layout event for a row that the search has removed', async () => {
+    insertNumberedParties(context, 4);
+    await renderApp(context);
+    await pressControl('Search');
+    const cells = screen.getByTestId('dashboard-list').queryAll((node) => node.props.onLayout);
+    const { onLayout } = cells.at(-1).props;
+
+    await enterText('Search name or GSTIN', '04');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 400, height: 100 } } })).not.toThrow();
+  });
+
   it('explains that all parties are inactive', async () => {
     addParty(context, { active: false });
 

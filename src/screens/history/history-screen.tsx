@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/buttons/icon-button';
 import { Banner } from '../../components/display/banner';
 import { SearchField } from '../../components/inputs/search-field';
+import { AppList } from '../../components/layout/app-list';
 import { Screen } from '../../components/layout/screen';
 import { TabHeader } from '../../components/navigation/headers';
 import { ProgressDialog } from '../../components/overlays/progress-dialog';
@@ -79,7 +80,7 @@ export function HistoryScreen(): ReactNode {
           onChangeText={changeSearchText}
         />
       </View>
-      <FlashList
+      <AppList
         ref={listRef}
         testID="history-list"
         data={items}
@@ -87,9 +88,7 @@ export function HistoryScreen(): ReactNode {
         getItemType={(item) => item.kind}
         renderItem={({ item }) => <HistoryRow item={item} today={today} onReopen={reopenTasks} />}
         onEndReached={loadNextPage}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={AutoPruneNotice}
         ListEmptyComponent={
