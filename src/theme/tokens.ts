@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import type { TextStyle } from 'react-native';
 
 export const lightColors = {
@@ -84,6 +85,9 @@ export const typography = {
   badge: { fontFamily: fontFamilies.semibold, fontSize: 11, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** Has no `lineHeight`, which moves the text of a single-line iOS input off its center. */
+export const inputTypography = pick(typography.body, ['fontFamily', 'fontSize']);
+
 export type TextVariant = keyof typeof typography;
 
 /** `lg` is the screen margin. */
@@ -92,3 +96,6 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { sheet: 24, meter: 20, card: 16, button: 14, field: 12, chip: 8, full: 999 };
 
 export const MIN_TOUCH_TARGET = 48;
+
+/** Excludes the bottom safe area inset. */
+export const TAB_BAR_HEIGHT = 64;

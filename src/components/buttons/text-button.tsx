@@ -5,6 +5,9 @@ import { MIN_TOUCH_TARGET, type ColorName } from '../../theme/tokens';
 import { AppText } from '../display/app-text';
 import { Touchable } from './touchable';
 
+/** The part of the touch target above the label, and below it. */
+export const TEXT_BUTTON_PADDING = 12;
+
 type Props = {
   label: string;
   onPress: () => void;
@@ -40,6 +43,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingVertical: TEXT_BUTTON_PADDING,
   },
   label: { fontSize: 14, textAlign: 'center' },
   underline: { textDecorationLine: 'underline' },

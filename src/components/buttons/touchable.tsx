@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   Pressable,
@@ -12,13 +13,25 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
   children?: ReactNode;
 };
 
-/** The base of every control: a `Pressable` with the button role and pressed and disabled styles. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactNode {
+/**
+ * The base of every control: a `Pressable` with the button role and pressed and disabled styles.
+ * It ignores a press once its screen has lost focus, so that a double tap navigates only once.
+ */
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const navigation = useNavigation();
   return (
     <Pressable
       role="button"
       {...pressableProps}
       disabled={disabled}
+      onPress={(event) => {
+        if (navigation.isFocused()) onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

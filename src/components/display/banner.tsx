@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../theme/theme';
 import { radii, spacing, toneColorNames, type Tone } from '../../theme/tokens';
 import { IconButton } from '../buttons/icon-button';
-import { TextButton } from '../buttons/text-button';
+import { TextButton, TEXT_BUTTON_PADDING } from '../buttons/text-button';
+import { WrappingRow } from '../layout/wrapping-row';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
@@ -28,11 +29,19 @@ export function Banner({
 }: Props): ReactNode {
   const { foreground, container } = toneColorNames[tone];
   const backgroundColor = useColors()[container];
-  const actionButton = action && <TextButton {...action} color={foreground} isUnderlined />;
+  const actionButton = action && (
+    <View style={styles.action}>
+      <TextButton {...action} color={foreground} isUnderlined />
+    </View>
+  );
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} color={foreground} />
-      <View style={styles.text}>
+      <WrappingRow
+        trailing={actionButton}
+        isStacked={onDismiss !== undefined}
+        style={styles.content}
+      >
         <AppText variant="caption" weight="semibold" color={foreground} style={styles.title}>
           {title}
         </AppText>
@@ -41,9 +50,8 @@ export function Banner({
             {message}
           </AppText>
         )}
-        {onDismiss && action && <View style={styles.stackedAction}>{actionButton}</View>}
-      </View>
-      {onDismiss ? (
+      </WrappingRow>
+      {onDismiss && (
         <View style={styles.dismissButton}>
           <IconButton
             icon="close"
@@ -52,8 +60,6 @@ export function Banner({
             onPress={onDismiss}
           />
         </View>
-      ) : (
-        actionButton
       )}
     </View>
   );
@@ -67,8 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     paddingHorizontal: 14,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  content: { paddingVertical: spacing.md },
   title: { fontSize: 14, lineHeight: 20 },
-  stackedAction: { alignSelf: 'flex-start', marginBottom: -spacing.md, marginTop: -spacing.xs },
+  action: { flexShrink: 1, marginVertical: -TEXT_BUTTON_PADDING },
   dismissButton: { alignSelf: 'flex-start', marginHorizontal: -spacing.md },
 });

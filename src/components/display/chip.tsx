@@ -28,7 +28,7 @@ export function Chip({ label, icon, tone = 'neutral', isCompact = false }: Props
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', alignItems: 'center' },
+  chip: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   regularSize: {
     borderRadius: radii.chip,
     paddingHorizontal: spacing.sm,

@@ -15,12 +15,11 @@ export function FieldMessage({ error, warning, helperText }: FieldMessages): Rea
 
   const problemColor: ColorName = error === undefined ? 'dueToday' : 'overdue';
   return (
-    <View style={styles.message}>
+    <View aria-live="polite" style={styles.message}>
       {problem !== undefined && <Icon name="alert-circle-outline" color={problemColor} size={18} />}
       <AppText
         variant="caption"
         color={problem === undefined ? 'secondaryText' : problemColor}
-        aria-live="polite"
         style={styles.flexible}
       >
         {problem ?? helperText}

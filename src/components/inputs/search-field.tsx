@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useColors } from '../../theme/theme';
-import { MIN_TOUCH_TARGET, radii, spacing, typography } from '../../theme/tokens';
+import { inputTypography, MIN_TOUCH_TARGET, radii, spacing } from '../../theme/tokens';
 import { IconButton } from '../buttons/icon-button';
 import { Icon } from '../display/icon';
 
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   input: {
-    ...typography.body,
+    ...inputTypography,
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,

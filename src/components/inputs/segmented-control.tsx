@@ -2,65 +2,53 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../theme/theme';
-import { MIN_TOUCH_TARGET, radii, spacing } from '../../theme/tokens';
-import { Touchable } from '../buttons/touchable';
-import { AppText } from '../display/app-text';
+import { radii, spacing } from '../../theme/tokens';
+import { PILL_TOUCH_PADDING, RadioPills, type PillAppearance } from './radio-pills';
 import type { SingleSelectProps } from './single-select';
 
+const TRACK_PADDING = 3;
+/** The touch targets extend this far above and below the track. */
+const TRACK_INSET = PILL_TOUCH_PADDING - TRACK_PADDING;
+
+const SEGMENT_APPEARANCE: PillAppearance = {
+  selectedColors: { foreground: 'text', container: 'surface' },
+  unselectedColors: { foreground: 'secondaryText', container: 'surfaceVariant' },
+  weight: 'semibold',
+  pillStyle: { borderRadius: radii.field - TRACK_PADDING, paddingHorizontal: spacing.sm },
+};
+
+/** Segments that do not fit on one line wrap to the next. */
 export function SegmentedControl<Value>({
   label,
-  options,
-  value,
-  onChange,
+  ...selectProps
 }: SingleSelectProps<Value>): ReactNode {
-  const colors = useColors();
+  const backgroundColor = useColors().surfaceVariant;
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
-      <View style={[styles.track, { backgroundColor: colors.surfaceVariant }]} />
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const backgroundColor = isSelected ? colors.surface : colors.surfaceVariant;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
-          >
-            <View style={[styles.segment, { backgroundColor }]}>
-              <AppText
-                variant="rowTitle"
-                color={isSelected ? 'text' : 'secondaryText'}
-                style={styles.label}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      <View style={[styles.track, { backgroundColor }]} />
+      <RadioPills
+        {...selectProps}
+        appearance={SEGMENT_APPEARANCE}
+        touchTargetStyle={styles.segment}
+      />
     </View>
   );
 }
 
-const TRACK_PADDING = 3;
-
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING, marginVertical: -spacing.xs },
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: TRACK_PADDING,
+    marginVertical: -TRACK_INSET,
+  },
   track: {
     position: 'absolute',
     left: 0,
     right: 0,
-    top: spacing.xs,
-    bottom: spacing.xs,
+    top: TRACK_INSET,
+    bottom: TRACK_INSET,
     borderRadius: radii.field,
   },
-  touchTarget: {
-    flex: 1,
-    minHeight: MIN_TOUCH_TARGET,
-    paddingVertical: spacing.xs + TRACK_PADDING,
-  },
-  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.field - TRACK_PADDING },
-  label: { fontSize: 14, textAlign: 'center' },
+  segment: { flexGrow: 1, flexShrink: 1 },
 });

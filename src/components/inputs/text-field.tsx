@@ -9,7 +9,7 @@ import {
 import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useColors } from '../../theme/theme';
-import { typography } from '../../theme/tokens';
+import { inputTypography, typography } from '../../theme/tokens';
 import { FieldFrame, FieldMessage, type FieldMessages } from './field-frame';
 
 export type TextFieldProps = Omit<TextInputProps, 'onBlur' | 'onFocus'> &
@@ -71,6 +71,12 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: { ...typography.body, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
-  multiline: { minHeight: 64, textAlignVertical: 'top' },
+  input: {
+    ...inputTypography,
+    minHeight: typography.body.lineHeight,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 64, lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme/tokens';
 import { BottomBar } from './bottom-bar';
+import { useScrollDivider } from './use-scroll-divider';
 
 type Props = { children: ReactNode; footer: ReactNode };
 
@@ -12,9 +13,12 @@ type Props = { children: ReactNode; footer: ReactNode };
 export function FormContent({ children, footer }: Props): ReactNode {
   const bottomInset = useSafeAreaInsets().bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const { divider, onScroll } = useScrollDivider();
   return (
     <>
+      {divider}
       <KeyboardAwareScrollView
+        onScroll={onScroll}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../theme/tokens';
 import { Touchable, type TouchableProps } from '../buttons/touchable';
 import { AppText } from '../display/app-text';
-import { Icon } from '../display/icon';
+import { Icon, type IconName } from '../display/icon';
+import { WrappingRow } from './wrapping-row';
+
+const MAX_TITLE_LINE_COUNT = 4;
 
 export type ListRowProps = Omit<TouchableProps, 'style' | 'children'> & {
   title: string;
@@ -12,13 +15,20 @@ export type ListRowProps = Omit<TouchableProps, 'style' | 'children'> & {
   /** A string is rendered as a caption. */
   subtitle?: ReactNode;
   leading?: ReactNode;
+  /** Moves below the text when it is too wide to be beside it. */
   trailing?: ReactNode;
+  /** The chevron points up or down on a row with `aria-expanded`. */
   hasChevron?: boolean;
   /** A separate control before the row. Screen readers cannot reach a control inside `leading`. */
   leadingControl?: ReactNode;
   /** A separate control after the row. Screen readers cannot reach a control inside `trailing`. */
   trailingControl?: ReactNode;
 };
+
+function getChevronIcon(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-right';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
+}
 
 export function ListRow({
   title,
@@ -35,8 +45,8 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <AppText variant="rowTitle" color={titleColor} numberOfLines={2}>
+      <WrappingRow trailing={trailing}>
+        <AppText variant="rowTitle" color={titleColor} numberOfLines={MAX_TITLE_LINE_COUNT}>
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (
@@ -46,9 +56,12 @@ export function ListRow({
         ) : (
           subtitle
         )}
-      </View>
-      {trailing}
-      {hasChevron && <Icon name="chevron-right" size={20} />}
+      </WrappingRow>
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name={getChevronIcon(touchableProps['aria-expanded'])} size={20} />
+        </View>
+      )}
     </>
   );
 
@@ -81,6 +94,6 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   contentAfterControl: { paddingLeft: 0 },
-  text: { flex: 1, gap: 1 },
+  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   trailingControl: { justifyContent: 'center', paddingRight: ROW_PADDING, marginLeft: -spacing.sm },
 });

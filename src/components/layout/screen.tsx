@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
+import { useScrollDivider } from './use-scroll-divider';
 
 /** The root of every screen. The last child applies the bottom safe area inset. */
 export function Screen({ children }: { children?: ReactNode }): ReactNode {
@@ -18,14 +19,19 @@ type ScrollContentProps = { children: ReactNode; ref?: Ref<ComponentRef<typeof S
 /** A scrolling column with the screen margins and a gap between its children. */
 export function ScrollContent({ children, ref }: ScrollContentProps): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const { divider, onScroll } = useScrollDivider();
   return (
-    <ScrollView
-      ref={ref}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
-    >
-      {children}
-    </ScrollView>
+    <>
+      {divider}
+      <ScrollView
+        ref={ref}
+        onScroll={onScroll}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </>
   );
 }
 

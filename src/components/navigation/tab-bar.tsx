@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../theme/theme';
-import { spacing } from '../../theme/tokens';
+import { TAB_BAR_HEIGHT } from '../../theme/tokens';
 import { Touchable } from '../buttons/touchable';
 import { AppText } from '../display/app-text';
 import { Icon, type IconName } from '../display/icon';
@@ -101,7 +101,13 @@ export function TabBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  tab: {
+    flex: 1,
+    minHeight: TAB_BAR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   indicator: {
     width: 56,
     height: 30,

@@ -3,7 +3,6 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,6 +11,8 @@ import { useColors } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../display/app-text';
 import { useBackHandler } from '../navigation/use-back-handler';
+import { ModalPortal } from './modal-portal';
+import { hideToast } from './toast';
 
 const ENTRY_OFFSET = 240;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -28,19 +29,23 @@ type Props = {
 };
 
 /**
- * Opens when mounted. It renders in a Paper `Portal`, so `children` do not receive the screen's
+ * Opens when mounted. It renders in a `ModalPortal`, so `children` do not receive the screen's
  * React contexts, and a text input among them must keep its state inside `children`: a value passed
  * through the portal arrives one render late and moves the cursor.
  */
 export function BottomSheet(props: Props): ReactNode {
   const isScreenFocused = useIsFocused();
-  useEffect(() => Keyboard.dismiss(), []);
+  // An open keyboard or toast would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+  }, []);
   if (!isScreenFocused) return null;
 
   return (
-    <Portal>
+    <ModalPortal>
       <SheetOverlay {...props} />
-    </Portal>
+    </ModalPortal>
   );
 }
 
@@ -69,6 +74,7 @@ function SheetOverlay({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       role="dialog"
       aria-modal
       aria-label={title}

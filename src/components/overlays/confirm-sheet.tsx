@@ -27,7 +27,7 @@ export function SheetActions({
 }: SheetActionsProps): ReactNode {
   return (
     <View style={styles.actions}>
-      <Button variant="tonal" label={cancelLabel} onPress={onDismiss} />
+      <Button variant="tonal" label={cancelLabel} onPress={onDismiss} style={styles.cancelButton} />
       <Button
         variant={isDestructive ? 'destructive' : 'filled'}
         label={confirmLabel}
@@ -74,6 +74,7 @@ export function ConfirmSheet({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  confirmButton: { flexGrow: 1, flexShrink: 1 },
+  cancelButton: { flexGrow: 1 },
+  confirmButton: { flexGrow: 5, flexShrink: 1 },
   message: { paddingHorizontal: spacing.xs, lineHeight: 22 },
 });

@@ -1,7 +1,6 @@
 import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { useColors } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
@@ -9,6 +8,7 @@ import { AppText } from '../display/app-text';
 import { ProgressBar } from '../display/progress-bar';
 import { Card } from '../layout/card';
 import { useBackHandler } from '../navigation/use-back-handler';
+import { ModalPortal } from './modal-portal';
 
 type Props = {
   title: string;
@@ -21,7 +21,7 @@ export function ProgressDialog({ title, progress }: Props): ReactNode {
   const colors = useColors();
   useBackHandler(noop);
   return (
-    <Portal>
+    <ModalPortal>
       <View
         role="dialog"
         aria-modal
@@ -29,16 +29,16 @@ export function ProgressDialog({ title, progress }: Props): ReactNode {
         style={[styles.overlay, { backgroundColor: colors.backdrop }]}
       >
         <Card style={styles.card}>
-          <View style={styles.titleRow}>
+          <View aria-live="polite" style={styles.titleRow}>
             <ActivityIndicator aria-hidden color={colors.primary} />
-            <AppText variant="rowTitle" aria-live="polite" style={styles.title}>
+            <AppText variant="rowTitle" style={styles.title}>
               {title}
             </AppText>
           </View>
           {progress !== undefined && <ProgressBar label={title} progress={progress} />}
         </Card>
       </View>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -1,80 +1,109 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { darkTheme, useColors } from '../../theme/theme';
-import { radii, spacing } from '../../theme/tokens';
-import { TextButton } from '../buttons/text-button';
+import { radii, spacing, TAB_BAR_HEIGHT } from '../../theme/tokens';
+import { TextButton, TEXT_BUTTON_PADDING } from '../buttons/text-button';
 import { AppText } from '../display/app-text';
 import { Icon } from '../display/icon';
+import { WrappingRow } from '../layout/wrapping-row';
+import { ToastClearanceContext } from './toast-clearance';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
-/** Clears the tab bar and a `BottomBar` with one button. */
-const BOTTOM_OFFSET = 84;
 
 export type ToastAction = { label: string; onPress: () => void };
 
-export function showToast(message: string, actions: ToastAction[] = []): void {
-  const visibilityTime = actions.length > 0 ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'success', text1: message, props: { actions }, visibilityTime });
+type ToastParams = ToastConfigParams<{ actions: ToastAction[] }>;
+
+function presentToast(type: 'success' | 'error', message: string, actions: ToastAction[]): void {
+  const isLong = type === 'error' || actions.length > 0;
+  const visibilityTime = isLong ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  Toast.show({ type, text1: message, props: { actions }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function showToast(message: string, actions: ToastAction[] = []): void {
+  presentToast('success', message, actions);
+}
+
 export function showErrorToast(message: string, actions: ToastAction[] = []): void {
-  Toast.show({
-    type: 'error',
-    text1: message,
-    props: { actions },
-    visibilityTime: LONG_DURATION_MS,
-  });
-  AccessibilityInfo.announceForAccessibility(message);
+  presentToast('error', message, actions);
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 function ToastView({
   type,
   text1,
-  props,
-  isVisible,
+  props: { actions },
   hide,
-}: ToastConfigParams<{ actions: ToastAction[] }>): ReactNode {
+  clearance,
+}: ToastParams & { clearance: number }): ReactNode {
   const backgroundColor = useColors().toastBackground;
-  if (!isVisible) return null;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
+  const marginBottom = bottomInset + Math.max(clearance, TAB_BAR_HEIGHT) + spacing.md;
+
+  const actionButtons = actions.length > 0 && (
+    <View style={styles.actions}>
+      {actions.map(({ label, onPress }) => (
+        <TextButton
+          key={label}
+          label={label}
+          onPress={() => {
+            hide();
+            onPress();
+          }}
+        />
+      ))}
+    </View>
+  );
 
   return (
     <ThemeProvider theme={darkTheme}>
-      <View role="alert" style={[styles.toast, { backgroundColor }]}>
+      <View role="alert" style={[styles.toast, { backgroundColor, marginBottom }]}>
         {type === 'error' ? (
           <Icon name="alert-circle" color="overdue" size={20} />
         ) : (
           <Icon name="check-circle" color="meterProgress" size={20} />
         )}
-        <AppText style={styles.message}>{text1}</AppText>
-        {props.actions.map(({ label, onPress }) => (
-          <TextButton
-            key={label}
-            label={label}
-            onPress={() => {
-              hide();
-              onPress();
-            }}
-          />
-        ))}
+        <WrappingRow trailing={actionButtons} style={styles.content}>
+          <AppText style={styles.message}>{text1}</AppText>
+        </WrappingRow>
       </View>
     </ThemeProvider>
   );
 }
 
-const toastConfig: ToastConfig = {
-  success: (params) => <ToastView {...params} />,
-  error: (params) => <ToastView {...params} />,
-};
+/**
+ * Renders toasts above `children`. `ToastView` positions itself, because the library reads
+ * `bottomOffset` only when a toast opens and avoids the keyboard only on iOS.
+ */
+export function ToastHost({ children }: { children?: ReactNode }): ReactNode {
+  const [clearance, setClearance] = useState(0);
 
-export function ToastHost(): ReactNode {
-  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
-  return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
+  function renderToast(params: ToastParams): ReactNode {
+    return params.isVisible && <ToastView {...params} clearance={clearance} />;
+  }
+
+  return (
+    <ToastClearanceContext value={setClearance}>
+      {children}
+      <Toast
+        config={{ success: renderToast, error: renderToast }}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+      />
+    </ToastClearanceContext>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -86,7 +115,10 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
+    paddingVertical: 14,
     borderRadius: radii.button,
   },
-  message: { flex: 1, paddingVertical: 14, fontSize: 14 },
+  content: { justifyContent: 'flex-end' },
+  message: { fontSize: 14 },
+  actions: { flexDirection: 'row', gap: spacing.lg, marginVertical: -TEXT_BUTTON_PADDING },
 });
