@@ -193,6 +193,13 @@ describe('listBacklogTasks', () => {
     expect(formatTasks(tasks).at(-1)).toBe('2027-01-11 GSTR1 2026-12');
   });
 
+  it('omits IFF', () => {
+    const calendar = buildCalendar('2027-01-15', { ...QUARTERLY, optionalReturnTypes: ['IFF'] });
+    const tasks = listBacklogTasks(calendar, '2027-01-15');
+
+    expect(tasks.map((task) => task.returnType)).not.toContain('IFF');
+  });
+
   it('uses the April due date of GSTR-4 up to FY 2023-24', () => {
     const calendar = buildCalendar('2027-01-15', {
       ...COMPOSITION,

@@ -159,6 +159,9 @@ export function listBacklogTasks(calendar: FilingCalendar, today: IsoDate): Expe
     addMonths(currentMonth, -BACKLOG_MONTH_COUNT),
     currentMonth,
   );
-  const untrackedTasks = owedTasks.filter((task) => !isTracked(calendar, task));
+  // IFF cannot be filed late.
+  const untrackedTasks = owedTasks.filter(
+    (task) => task.returnType !== 'IFF' && !isTracked(calendar, task),
+  );
   return sortBy(untrackedTasks, ['dueDate']);
 }

@@ -39,10 +39,9 @@ function isObsolete(task: Task, { oldCalendar, newCalendar, today }: TaskDiffInp
   return isNoLongerOwed || (isSwitchedOff && task.dueDate >= today);
 }
 
-/** Returns `undefined` when the dates are unchanged. A closed task keeps its statutory date. */
+/** Returns `undefined` when the dates are unchanged. Closed tasks move too: Undo can reopen them. */
 function rescheduleTask(task: Task, calendar: FilingCalendar): Task | undefined {
-  const owedTask = task.status === 'PENDING' ? findOwedTask(calendar, task) : undefined;
-  const { statutoryDueDate } = owedTask ?? task;
+  const { statutoryDueDate } = findOwedTask(calendar, task) ?? task;
   const extendedDueDate = findExtendedDueDate({ ...task, statutoryDueDate }, calendar.extensions);
   if (statutoryDueDate === task.statutoryDueDate && extendedDueDate === task.extendedDueDate) {
     return undefined;

@@ -1,7 +1,6 @@
-import { groupBy } from 'es-toolkit';
-
 import { selectPartyGroupsWithoutTask, selectTaskGroups } from '../../database/extension-queries';
 import { insertExpectedTasks, updateTasks } from '../../database/task-queries';
+import { groupByValue } from '../../domain/group-by-value';
 import {
   findExtendedDueDate,
   isPartyInScope,
@@ -46,11 +45,11 @@ export function listTaskAdditions(
 function insertAddedTasks(context: ServiceContext, key: ReturnKey, extensions: Extension[]): void {
   const createdAt = getCurrentInstant(context);
   const additions = listTaskAdditions(context, key, extensions);
-  const additionsByTask = groupBy(additions, ({ task }) => JSON.stringify(task));
+  const taskGroups = groupByValue(additions, ({ task }) => task);
 
-  for (const [taskJson, taskAdditions] of Object.entries(additionsByTask)) {
+  for (const { value: task, items: taskAdditions } of taskGroups) {
     const partyIds = taskAdditions.flatMap((addition) => addition.partyIds);
-    insertExpectedTasks(context.database, partyIds, [JSON.parse(taskJson)], createdAt);
+    insertExpectedTasks(context.database, partyIds, [task], createdAt);
   }
 }
 
@@ -71,11 +70,11 @@ function updateTaskDates(
   const changedGroups = selectTaskGroups(database, key, listNamedPartyIds(extensions))
     .map((group) => ({ ...group, dates: calculateDates(group, extensions) }))
     .filter(({ task, dates }) => dates.extendedDueDate !== task.extendedDueDate);
-  const groupsByDates = groupBy(changedGroups, ({ dates }) => JSON.stringify(dates));
+  const dateGroups = groupByValue(changedGroups, ({ dates }) => dates);
 
-  for (const [datesJson, groups] of Object.entries(groupsByDates)) {
+  for (const { value: dates, items: groups } of dateGroups) {
     const taskIds = groups.flatMap((group) => group.taskIds);
-    updateTasks(database, taskIds, JSON.parse(datesJson));
+    updateTasks(database, taskIds, dates);
   }
 }
 

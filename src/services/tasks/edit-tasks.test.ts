@@ -49,6 +49,12 @@ describe('reopenTasks', () => {
 });
 
 describe('setEditedDueDate', () => {
+  it('stores no edited date when it equals the official date', () => {
+    setEditedDueDate(context, { taskIds, editedDueDate: '2027-05-11' });
+
+    expect(readTasks()[0].editedDueDate).toBeNull();
+  });
+
   it('resets to the statutory date for null', () => {
     setEditedDueDate(context, { taskIds, editedDueDate: '2027-05-15' });
 

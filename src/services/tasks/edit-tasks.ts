@@ -1,7 +1,8 @@
-import { groupBy, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import { selectTasks, updateTasks } from '../../database/task-queries';
 import type { IsoDate } from '../../domain/calendar/dates';
+import { groupByValue } from '../../domain/group-by-value';
 import {
   resolveDueDate,
   type ExpectedTask,
@@ -34,16 +35,22 @@ function getTaskIds(tasks: Task[]): TaskId[] {
   return tasks.map((task) => task.id);
 }
 
+/** An edited date equal to the official date is stored as `null`, so later extensions apply. */
+function resolveFields(task: Task, fields: EditableFields): Partial<Task> {
+  if (fields.editedDueDate === undefined) return fields;
+  const isOfficialDate = fields.editedDueDate === resolveDueDate({ ...task, editedDueDate: null });
+  const editedDueDate = isOfficialDate ? null : fields.editedDueDate;
+  return { ...fields, editedDueDate, dueDate: resolveDueDate({ ...task, editedDueDate }) };
+}
+
 /** Returns the changed tasks with their previous values. */
 function applyPatch({ database }: ServiceContext, patch: TaskPatch): Task[] {
   const matchingTasks = selectTasks(database, patch.taskIds).filter(
     (task) => patch.requiredStatuses.includes(task.status) && !task.isPruned,
   );
-  const tasksByDueDate = groupBy(matchingTasks, (task) =>
-    resolveDueDate({ ...task, ...patch.fields }),
-  );
-  for (const [dueDate, tasks] of Object.entries(tasksByDueDate)) {
-    updateTasks(database, getTaskIds(tasks), { ...patch.fields, dueDate });
+  const fieldGroups = groupByValue(matchingTasks, (task) => resolveFields(task, patch.fields));
+  for (const { value: fields, items: tasks } of fieldGroups) {
+    updateTasks(database, getTaskIds(tasks), fields);
   }
   return matchingTasks;
 }
@@ -53,11 +60,11 @@ function buildUndoPatches(
   editedTasks: Task[],
 ): TaskPatch[] {
   const fieldNames = Object.keys(fields) as (keyof EditableFields)[];
-  const tasksByOldFields = groupBy(editedTasks, (task) => JSON.stringify(pick(task, fieldNames)));
-  return Object.entries(tasksByOldFields).map(([oldFieldsJson, tasks]) => ({
+  const oldFieldGroups = groupByValue(editedTasks, (task) => pick(task, fieldNames));
+  return oldFieldGroups.map(({ value: oldFields, items: tasks }) => ({
     taskIds: getTaskIds(tasks),
     requiredStatuses: fields.status ? [fields.status] : requiredStatuses,
-    fields: JSON.parse(oldFieldsJson),
+    fields: oldFields,
   }));
 }
 

@@ -1,4 +1,4 @@
-import { groupBy, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import { selectExtensions } from '../../database/extension-queries';
 import {
@@ -8,6 +8,7 @@ import {
   updateTasks,
 } from '../../database/task-queries';
 import type { IsoDate } from '../../domain/calendar/dates';
+import { groupByValue } from '../../domain/group-by-value';
 import type { Party } from '../../domain/parties/party';
 import {
   getFilingCalendar,
@@ -70,17 +71,14 @@ export function insertMissingTasks(
   const today = getToday(context);
   const createdAt = getCurrentInstant(context);
   const extensions = selectExtensions(context.database);
-  const partiesByCalendar = groupBy(
-    parties.filter((party) => party.active),
-    (party) => {
-      const calendar = getFilingCalendar(party, extensions);
-      return JSON.stringify(fromDate ? trimFilingCalendar(calendar, fromDate) : calendar);
-    },
-  );
+  const activeParties = parties.filter((party) => party.active);
+  const calendarGroups = groupByValue(activeParties, (party) => {
+    const calendar = getFilingCalendar(party, extensions);
+    return fromDate ? trimFilingCalendar(calendar, fromDate) : calendar;
+  });
 
-  for (const [calendarJson, calendarParties] of Object.entries(partiesByCalendar)) {
+  for (const { value: calendar, items: calendarParties } of calendarGroups) {
     const partyIds = calendarParties.map((party) => party.id);
-    const expectedTasks = listExpectedTasks(JSON.parse(calendarJson), today);
-    insertExpectedTasks(context.database, partyIds, expectedTasks, createdAt);
+    insertExpectedTasks(context.database, partyIds, listExpectedTasks(calendar, today), createdAt);
   }
 }
