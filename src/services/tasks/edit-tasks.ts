@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import { selectTasks, updateTasks } from '../../database/task-queries';
 import type { IsoDate } from '../../domain/calendar/dates';
 import { groupByValue } from '../../domain/group-by-value';
+import { getOfficialDueDate } from '../../domain/returns/extensions';
 import {
   resolveDueDate,
   type ExpectedTask,
@@ -38,7 +39,7 @@ function getTaskIds(tasks: Task[]): TaskId[] {
 /** An edited date equal to the official date is stored as `null`, so later extensions apply. */
 function resolveFields(task: Task, fields: EditableFields): Partial<Task> {
   if (fields.editedDueDate === undefined) return fields;
-  const isOfficialDate = fields.editedDueDate === resolveDueDate({ ...task, editedDueDate: null });
+  const isOfficialDate = fields.editedDueDate === getOfficialDueDate(task);
   const editedDueDate = isOfficialDate ? null : fields.editedDueDate;
   return { ...fields, editedDueDate, dueDate: resolveDueDate({ ...task, editedDueDate }) };
 }
