@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { ModalHost } from '../../components/overlays/modal-portal';
 import { ToastHost } from '../../components/overlays/toast';
 import { useIsOnboardingDue } from '../../query-hooks/onboarding';
 import { useSettings } from '../../query-hooks/settings';
@@ -14,19 +14,19 @@ export function RootStack(): ReactNode {
 
   return (
     <AppThemeProvider appearance={appearance}>
-      {/* This host keeps sheets and dialogs below the toast. */}
-      <Portal.Host>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={!isOnboardingDue} redirectTo="/onboarding">
-            <Stack.Screen name="(tabs)" />
-          </Stack.Protected>
-          <Stack.Protected guard={isOnboardingDue} redirectTo="/">
-            <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
-          </Stack.Protected>
-        </Stack>
-        <AppLifecycle />
-      </Portal.Host>
-      <ToastHost />
+      <ToastHost>
+        <ModalHost>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={!isOnboardingDue} redirectTo="/onboarding">
+              <Stack.Screen name="(tabs)" />
+            </Stack.Protected>
+            <Stack.Protected guard={isOnboardingDue} redirectTo="/">
+              <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
+            </Stack.Protected>
+          </Stack>
+          <AppLifecycle />
+        </ModalHost>
+      </ToastHost>
     </AppThemeProvider>
   );
 }
