@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/buttons/floating-action-button';
 import { FilterChips } from '../../components/inputs/filter-chips';
 import { SearchField } from '../../components/inputs/search-field';
+import { AppList } from '../../components/layout/app-list';
 import { CardSegment } from '../../components/layout/card';
 import { formatNumber } from '../../domain/formatting/text-formats';
 import {
@@ -60,7 +61,7 @@ export function PartyList(): ReactNode {
         />
       </View>
       {rows && (
-        <FlashList
+        <AppList
           ref={listRef}
           data={rows}
           keyExtractor={(party) => party.id}
@@ -73,8 +74,7 @@ export function PartyList(): ReactNode {
             <NoMatchState filter={filter} onReset={() => changeFilter(DEFAULT_FILTER)} />
           }
           onEndReached={loadNextPage}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={styles.listContent}
         />
       )}

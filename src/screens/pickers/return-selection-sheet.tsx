@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { intersectionWith, xorWith } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TextButton } from '../../components/buttons/text-button';
 import { CheckboxRow } from '../../components/inputs/selection-rows';
+import { AppList } from '../../components/layout/app-list';
 import { CardSegment } from '../../components/layout/card';
 import { SectionHeader } from '../../components/layout/section-header';
 import { BottomSheet } from '../../components/overlays/bottom-sheet';
@@ -64,7 +64,7 @@ export function ReturnSelectionSheet<Item extends ExpectedTask>({
 
   return (
     <BottomSheet title={title} footer={footer} onDismiss={onDismiss} hasVirtualizedList>
-      <FlashList
+      <AppList
         data={tasks}
         keyExtractor={(task) => `${task.returnType} ${task.periodLabel}`}
         ListHeaderComponent={header}

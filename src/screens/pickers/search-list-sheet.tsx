@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { EmptyState, IconIllustration } from '../../components/display/empty-state';
 import { SearchField } from '../../components/inputs/search-field';
+import { AppList } from '../../components/layout/app-list';
 import { CardSegment } from '../../components/layout/card';
 import { BottomSheet } from '../../components/overlays/bottom-sheet';
 
@@ -38,6 +39,7 @@ export function SearchListSheet<Item>({
   );
 }
 
+/** Has its own copy of the search text, as `BottomSheet` requires of a text input. */
 function SearchList<Item>({
   searchPlaceholder,
   items,
@@ -48,10 +50,12 @@ function SearchList<Item>({
   onEndReached,
 }: SearchListProps<Item>): ReactNode {
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<FlashListRef<Item>>(null);
 
   function changeSearchText(text: string): void {
     setSearchText(text);
     onSearch(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
@@ -62,7 +66,8 @@ function SearchList<Item>({
         onChangeText={changeSearchText}
       />
       {items && (
-        <FlashList
+        <AppList
+          ref={listRef}
           data={items}
           keyExtractor={getKey}
           renderItem={({ item, index }) => (
@@ -78,8 +83,6 @@ function SearchList<Item>({
             />
           }
           onEndReached={onEndReached}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
         />
       )}
     </>

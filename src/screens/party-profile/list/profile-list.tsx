@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SegmentedControl } from '../../../components/inputs/segmented-control';
+import { AppList } from '../../../components/layout/app-list';
 import { CardSegment } from '../../../components/layout/card';
 import type { Party } from '../../../domain/parties/party';
 import { groupPartyTasks } from '../../../domain/parties/party-tasks';
@@ -48,7 +48,7 @@ export function ProfileList({ party, tasks, header, footer }: Props): ReactNode 
   const items = itemsBySection[section];
 
   return (
-    <FlashList
+    <AppList
       data={items}
       keyExtractor={getItemKey}
       getItemType={(item) => item.kind}
@@ -80,8 +80,6 @@ export function ProfileList({ party, tasks, header, footer }: Props): ReactNode 
       ListEmptyComponent={<EmptySection party={party} section={section} />}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       renderScrollComponent={renderScrollView}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />
   );
