@@ -21,8 +21,8 @@ describe('validateGstin', () => {
     ['27ABC', 'REGULAR', 'ERROR_LENGTH'],
     ['369296450896540', 'REGULAR', 'ERROR_FORMAT'],
     ['06DELI09652G1DA', 'REGULAR', 'ERROR_FORMAT'],
-  ])('gives "%s" of a %s dealer the verdict %s', (input, dealerType, expectedVerdict) => {
-    expect(validateGstin(input, dealerType)).toBe(expectedVerdict);
+  ])('for "%s" of a %s dealer returns %s', (input, dealerType, expectedResult) => {
+    expect(validateGstin(input, dealerType)).toBe(expectedResult);
   });
 });
 

@@ -1,12 +1,12 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
-import type { DealerType } from './filing-profiles';
+import { DEALER_TYPE_LABELS, DEALER_TYPES, type DealerType } from './filing-profiles';
 import { findState, type StateCode } from './states';
 
 export const GSTIN_LENGTH = 15;
 
-/** An `ERROR_` verdict blocks saving; a `WARNING_` verdict does not. */
-export type GstinVerdict =
+/** An `ERROR_` result blocks saving; a `WARNING_` result does not. */
+export type GstinValidationResult =
   'VALID' | 'WARNING_CHECK_CHARACTER' | 'WARNING_STATE_CODE' | 'ERROR_LENGTH' | 'ERROR_FORMAT';
 
 type GstinFormat = { pattern: RegExp; example: string };
@@ -24,8 +24,9 @@ export const GSTIN_FORMATS: Record<DealerType, GstinFormat> = {
   TCS: { pattern: /^\d{2}[A-Z]{5}\d{4}[A-Z][A-Z\d]C[A-Z\d]$/, example: '27ABCDE1234F1C9' },
 };
 
+/** Also removes the invisible format characters that text copied from a chat or PDF can have. */
 export function normalizeGstin(input: string): string {
-  return input.replace(/\s/g, '').toUpperCase();
+  return input.replace(/[\s\p{Cf}]/gu, '').toUpperCase();
 }
 
 /** Calculates the Luhn mod 36 check character from the first 14 characters of `gstin`. */
@@ -42,11 +43,31 @@ export function getGstinStateCode(gstin: string | null): StateCode | null {
   return findState(normalizeGstin(gstin ?? '').slice(0, 2))?.code ?? null;
 }
 
-export function validateGstin(input: string, dealerType: DealerType): GstinVerdict {
+export function validateGstin(input: string, dealerType: DealerType): GstinValidationResult {
   const gstin = normalizeGstin(input);
   if (gstin.length !== GSTIN_LENGTH) return 'ERROR_LENGTH';
   if (!GSTIN_FORMATS[dealerType].pattern.test(gstin)) return 'ERROR_FORMAT';
   if (getGstinStateCode(gstin) === null) return 'WARNING_STATE_CODE';
   if (!gstin.endsWith(calculateCheckCharacter(gstin))) return 'WARNING_CHECK_CHARACTER';
   return 'VALID';
+}
+
+/** Completes each prefix of `gstin` with the rest of `example`, and finds the first that fails. */
+function findInvalidCharacterIndex(gstin: string, { pattern, example }: GstinFormat): number {
+  return range(1, GSTIN_LENGTH + 1).findIndex(
+    (prefixLength) => !pattern.test(gstin.slice(0, prefixLength) + example.slice(prefixLength)),
+  );
+}
+
+/** Returns the user's message for a normalized `gstin` whose result is `ERROR_FORMAT`. */
+export function formatGstinFormatError(gstin: string, dealerType: DealerType): string {
+  const matchingType = DEALER_TYPES.find((type) => GSTIN_FORMATS[type].pattern.test(gstin));
+  if (matchingType) {
+    return `GSTIN is in the ${DEALER_TYPE_LABELS[matchingType]} format, but the dealer type is ${DEALER_TYPE_LABELS[dealerType]}`;
+  }
+  const format = GSTIN_FORMATS[dealerType];
+  const index = findInvalidCharacterIndex(gstin, format);
+  const character = gstin.charAt(index);
+  const characterName = /[A-Z]/.test(character) ? `the letter ${character}` : `“${character}”`;
+  return `GSTIN cannot have ${characterName} as character ${index + 1}; it should look like ${format.example}`;
 }

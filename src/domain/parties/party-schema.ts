@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { formatCount, formatNumber } from '../formatting/text-formats';
 import { OPTIONAL_RETURN_TYPES } from '../returns/return-types';
 import { DEALER_TYPES, FILING_FREQUENCIES } from './filing-profiles';
-import { GSTIN_FORMATS, GSTIN_LENGTH, normalizeGstin, validateGstin } from './gstin';
+import { formatGstinFormatError, GSTIN_LENGTH, normalizeGstin, validateGstin } from './gstin';
 import { parseMobileNumber } from './mobile-number';
 import { TURNOVER_BANDS, type PartyValues } from './party';
 import { STATES } from './states';
@@ -21,9 +21,11 @@ const convertGstin: Joi.CustomValidator<string> = (input, helpers) => {
         custom: `GSTIN has ${formatCount(gstin.length, 'character')}; it needs ${GSTIN_LENGTH}`,
       });
     case 'ERROR_FORMAT':
-      return helpers.message({
-        custom: `GSTIN should have letters and digits as in ${GSTIN_FORMATS[dealerType].example}`,
-      });
+      // The cause quotes user input, which Joi must not parse as a template.
+      return helpers.message(
+        { custom: '{#cause}' },
+        { cause: formatGstinFormatError(gstin, dealerType) },
+      );
     default:
       return gstin;
   }

@@ -9,16 +9,15 @@ import {
   getGstinStateCode,
   normalizeGstin,
   validateGstin,
-  type GstinVerdict,
+  type GstinValidationResult,
 } from '../../domain/parties/gstin';
 import { findState } from '../../domain/parties/states';
 import { useDuplicatePartyName } from '../../query-hooks/parties';
 import type { PartyFieldProps } from './use-party-form';
 
-const VERDICT_WARNINGS: Partial<Record<GstinVerdict, string>> = {
-  WARNING_CHECK_CHARACTER:
-    'The last character does not match the rest. Check for a typing mistake.',
-  WARNING_STATE_CODE: 'The first two digits are not a state code. Check for a typing mistake.',
+const WARNING_MESSAGES: Partial<Record<GstinValidationResult, string>> = {
+  WARNING_CHECK_CHARACTER: 'The last character does not match the rest.',
+  WARNING_STATE_CODE: 'The first two digits are not a state code.',
 };
 
 /** Android's other keyboards compose words, and repeat letters when the text is uppercased. */
@@ -41,9 +40,9 @@ export function GstinField({ form, partyId }: Props): ReactNode {
   const gstin = value ?? '';
   const duplicateName = useDuplicatePartyName(gstin, partyId);
   // A sheet row that is being fixed can lack its dealer type.
-  const verdict = validateGstin(gstin, dealerType || 'REGULAR');
+  const validationResult = validateGstin(gstin, dealerType || 'REGULAR');
   const warnings = compact([
-    VERDICT_WARNINGS[verdict],
+    WARNING_MESSAGES[validationResult],
     duplicateName && `${duplicateName} already has this GSTIN.`,
   ]);
 
@@ -66,10 +65,11 @@ export function GstinField({ form, partyId }: Props): ReactNode {
       onChangeText={changeGstin}
       onBlur={onBlur}
       error={fieldState.error?.message}
-      warning={warnings.length > 0 ? `${warnings.join(' ')} You can still save.` : undefined}
+      warning={warnings.length > 0 ? `${warnings.join(' ')} Check it, or save anyway.` : undefined}
       helperText={findState(getGstinStateCode(gstin))?.name}
       trailing={
-        verdict === 'VALID' && !duplicateName && <Icon name="check-circle" color="done" size={20} />
+        validationResult === 'VALID' &&
+        !duplicateName && <Icon name="check-circle" color="done" size={20} />
       }
       keyboardType={KEYBOARD_TYPE}
       autoCapitalize="characters"

@@ -11,7 +11,7 @@ export function NameField({ form, autoFocus }: Props): ReactNode {
       control={form.control}
       name="name"
       label="Name"
-      placeholder="A client or your own business"
+      placeholder="Client or business"
       autoFocus={autoFocus}
       autoCapitalize="words"
       autoCorrect={false}
