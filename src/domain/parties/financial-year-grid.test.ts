@@ -59,10 +59,19 @@ describe('buildFinancialYearGrid', () => {
       { returnType: 'IFF', status: 'NOT_APPLICABLE' },
     ]);
 
-    expect(grid).toMatchObject({ filedCount: 2, onTimeCount: 1 });
+    expect(grid).toMatchObject({ filedOrOverdueCount: 2, onTimeCount: 1 });
   });
 
   it('counts a pruned task as filed', () => {
-    expect(buildGrid([{ status: 'DONE', isPruned: true }]).filedCount).toBe(1);
+    expect(buildGrid([{ status: 'DONE', isPruned: true }]).onTimeCount).toBe(1);
+  });
+
+  it.each([
+    ['2027-07-31', 2],
+    ['2027-08-01', 1],
+  ])('counts a filing beside a pending task due on %s as 1 of %i', (dueDate, expectedCount) => {
+    const grid = buildGrid([{ status: 'DONE' }, { returnType: 'GSTR3B', dueDate }]);
+
+    expect(grid).toMatchObject({ onTimeCount: 1, filedOrOverdueCount: expectedCount });
   });
 });

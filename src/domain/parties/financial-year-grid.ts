@@ -4,7 +4,7 @@ import { addMonths, listMonths, toIsoMonth, type IsoDate, type IsoMonth } from '
 import { getFinancialYear, getFinancialYearStartYear, parsePeriodLabel } from '../calendar/periods';
 import { countDaysLate } from '../returns/late-fees';
 import { RETURN_TYPES, type GstReturnType } from '../returns/return-types';
-import type { Task } from '../tasks/task';
+import { getTaskDisplayStatus, type Task } from '../tasks/task';
 
 /** Spans the period of `task`, or one month that has no task. */
 export type GridCell = { startMonth: IsoMonth; monthCount: number; task: Task | null };
@@ -15,7 +15,7 @@ export type GridRow = { key: string; returnType: GstReturnType; cells: GridCell[
 export type FinancialYearGrid = {
   months: IsoMonth[];
   rows: GridRow[];
-  filedCount: number;
+  filedOrOverdueCount: number;
   onTimeCount: number;
 };
 
@@ -62,6 +62,7 @@ export function buildFinancialYearGrid(
   const months = listMonths(startMonth, endMonth);
   const yearTasks = tasks.filter((task) => getTaskStartYear(task) === startYear);
   const filedTasks = yearTasks.filter((task) => task.status === 'DONE');
+  const overdueTasks = yearTasks.filter((task) => getTaskDisplayStatus(task, today) === 'OVERDUE');
   const rows = RETURN_TYPES.flatMap((returnType) => {
     const tasksByPeriodKind = groupBy(
       yearTasks.filter((task) => task.returnType === returnType),
@@ -77,7 +78,7 @@ export function buildFinancialYearGrid(
   return {
     months,
     rows,
-    filedCount: filedTasks.length,
+    filedOrOverdueCount: filedTasks.length + overdueTasks.length,
     onTimeCount: filedTasks.filter((task) => countDaysLate(task, today) === 0).length,
   };
 }

@@ -60,13 +60,19 @@ export function FinancialYearCard({ tasks }: { tasks: Task[] }): ReactNode {
     startYears.find((year) => year === chosenYear) ?? findDefaultStartYear(startYears, today);
   if (startYear === undefined) return null;
 
-  const { months, rows, filedCount, onTimeCount } = buildFinancialYearGrid(tasks, startYear, today);
+  const { months, rows, filedOrOverdueCount, onTimeCount } = buildFinancialYearGrid(
+    tasks,
+    startYear,
+    today,
+  );
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <YearSelector startYears={startYears} startYear={startYear} onChange={setChosenYear} />
         <AppText variant="caption" color="secondaryText">
-          {filedCount === 0 ? 'Nothing filed yet' : `${onTimeCount} of ${filedCount} filed on time`}
+          {filedOrOverdueCount === 0
+            ? 'Nothing filed yet'
+            : `${onTimeCount} of ${filedOrOverdueCount} filed on time`}
         </AppText>
       </View>
       <ReturnGrid months={months} rows={rows} today={today} />
