@@ -21,6 +21,7 @@ async function renderTwoParties() {
   addParty(context, { name: 'Bharat Motors', active: false });
   context.clock.setNow('2027-05-12T10:00');
   await renderApp(context, '/parties');
+  return context;
 }
 
 /** The parties are inactive, so that the launch generates no tasks for them. */
@@ -64,6 +65,32 @@ describe('PartiesScreen', () => {
     await pressControl('Show all parties');
 
     expect(listRowNames()).toHaveLength(2);
+  });
+
+  it('opens the filing register from the header', async () => {
+    await renderTwoParties();
+
+    await pressControl('Filing register');
+
+    expect(screen.getByRole('heading', { name: 'Filing register' })).toBeOnTheScreen();
+  });
+
+  it('opens the party import from the menu', async () => {
+    await renderTwoParties();
+
+    await pressControl('More actions');
+    await pressControl(/Import from Excel/);
+
+    expect(screen.getByRole('heading', { name: 'Import parties' })).toBeOnTheScreen();
+  });
+
+  it('exports the party list from the menu', async () => {
+    const context = await renderTwoParties();
+
+    await pressControl('More actions');
+    await pressControl(/Export party list/);
+
+    expect(context.fileStore.sharedFiles).toMatchObject([{ name: 'gst-parties-2027-05-12.xlsx' }]);
   });
 
   it('mounts at most 60 rows for 10,000 parties', async () => {

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/buttons/floating-action-button';
 import { FilterChips } from '../../components/inputs/filter-chips';
@@ -74,7 +74,7 @@ export function PartyList(): ReactNode {
             <NoMatchState filter={filter} onReset={() => changeFilter(DEFAULT_FILTER)} />
           }
           onEndReached={loadNextPage}
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={() => Keyboard.dismiss()}
           contentContainerStyle={styles.listContent}
         />
       )}
