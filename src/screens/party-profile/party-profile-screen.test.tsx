@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
+import { setStringAsync } from 'expo-clipboard';
 
 import {
   addParty,
@@ -11,6 +12,8 @@ import {
 import { backgroundApp, enterText, pressControl, renderApp } from '../../../test/render-app';
 import { getParty } from '../../services/parties/read-party';
 import { saveParty } from '../../services/parties/save-party';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 async function openProfile(context) {
   await renderApp(context, '/parties');
@@ -49,7 +52,7 @@ describe('notes', () => {
     expect(getSavedNotes()).toBe('Call after 4');
   });
 
-  it('survive saving a form that was opened while typing', async () => {
+  it('are not overwritten by a form that was opened while typing', async () => {
     const { getSavedNotes } = await typeNotes('Call after 4');
 
     await pressControl('Edit');
@@ -78,6 +81,40 @@ describe('notes', () => {
     await pressControl('Discard');
 
     expect(screen.getByRole('heading', { name: 'Parties' })).toBeOnTheScreen();
+  });
+});
+
+describe('the action tiles', () => {
+  it('open a document request', async () => {
+    await openProfileOfNewParty();
+
+    await pressControl('Ask for bills');
+
+    expect(screen.getByRole('heading', { name: 'Ask for bills' })).toBeOnTheScreen();
+  });
+
+  it('dial the mobile number', async () => {
+    const { context } = await openProfileOfNewParty({ mobileNumber: '9876543210' });
+
+    await pressControl('Call');
+
+    expect(context.linkOpener.openedUrls).toEqual(['tel:+919876543210']);
+  });
+
+  it('open a reminder form with the party selected', async () => {
+    await openProfileOfNewParty();
+
+    await pressControl('Remind');
+
+    expect(screen.getByRole('button', { name: /^Party.*Ajanta Hardware/ })).toBeOnTheScreen();
+  });
+
+  it('copy the GSTIN', async () => {
+    await openProfileOfNewParty({ gstin: '27AAPFU0939F1ZV' });
+
+    await pressControl('Copy GSTIN');
+
+    expect(setStringAsync).toHaveBeenCalledWith('27AAPFU0939F1ZV');
   });
 });
 

@@ -12,7 +12,7 @@ type Props = { party: Party; onDismiss: () => void };
 export function AddBacklogSheet({ party, onDismiss }: Props): ReactNode {
   const candidates = useBacklogCandidates({ partyId: party.id, values: getPartyValues(party) });
   const editParty = useEditParty({
-    onSuccess: (_party, { backlogKeys = [] }) => {
+    onSuccess: (_result, { backlogKeys = [] }) => {
       onDismiss();
       showToast(`${formatCount(backlogKeys.length, 'earlier return')} added`);
     },

@@ -25,7 +25,7 @@ export function ProfileActionTiles({ party }: { party: Party }): ReactNode {
   return (
     <>
       <ActionTileRow>
-        <ActionTile icon="whatsapp" label="WhatsApp" onPress={() => setIsRequestOpen(true)} />
+        <ActionTile icon="whatsapp" label="Ask for bills" onPress={() => setIsRequestOpen(true)} />
         <ActionTile icon="phone-outline" label="Call" onPress={() => callParty(party)} />
         <ActionTile
           icon="bell-plus-outline"

@@ -13,6 +13,7 @@ import { useReminders } from '../../../query-hooks/reminders';
 import { useCompleteTasks } from '../../../query-hooks/task-edits';
 import { useToday } from '../../../query-hooks/today';
 import { spacing } from '../../../theme/tokens';
+import { NOTES_INPUT_MAX_HEIGHT } from '../notes/notes-card';
 import { EmptySection } from './empty-section';
 import {
   getItemKey,
@@ -22,9 +23,9 @@ import {
 } from './profile-items';
 import { ProfileRow } from './profile-row';
 
-/** Keeps the notes field, which is in the list's header, above the keyboard. */
+/** Keeps the header's notes field above the keyboard. `bottomOffset` is measured from the caret. */
 function renderScrollView(props: ScrollViewProps): ReactNode {
-  return <KeyboardAwareScrollView {...props} bottomOffset={2 * spacing.xxl} />;
+  return <KeyboardAwareScrollView {...props} bottomOffset={NOTES_INPUT_MAX_HEIGHT} />;
 }
 
 type Props = { party: Party; tasks: Task[]; header: ReactNode; footer: ReactNode };

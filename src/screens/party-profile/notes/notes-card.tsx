@@ -15,6 +15,8 @@ import { useNotesDraft } from './use-notes-draft';
 
 const PLACEHOLDER = 'Add anything worth remembering';
 const PREVIEW_LINE_COUNT = 6;
+/** Longer notes scroll inside the input, so that all of it fits above the keyboard beside Done. */
+export const NOTES_INPUT_MAX_HEIGHT = 120;
 
 function NotesPreview({ notes, onPress }: { notes: string; onPress: () => void }): ReactNode {
   return (
@@ -60,6 +62,7 @@ export function NotesCard({ party }: { party: Party }): ReactNode {
         maxLength={MAX_NOTES_LENGTH}
         autoFocus={isEditing}
         multiline
+        style={styles.input}
       />
       {discardPrompt}
     </>
@@ -69,4 +72,5 @@ export function NotesCard({ party }: { party: Party }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 2, paddingHorizontal: 14, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  input: { maxHeight: NOTES_INPUT_MAX_HEIGHT },
 });
