@@ -1,3 +1,4 @@
+import type { IsoMonth } from '../../src/domain/calendar/dates';
 import {
   DEFAULT_PARTY_VALUES,
   getPartyValues,
@@ -19,7 +20,15 @@ function addParty(context: ScenarioContext, values: Partial<PartyValues>): Party
   });
 }
 
-/** Unusual names, the rarer dealer types, a future scheme change and a long-inactive party. */
+function changeToComposition(context: ScenarioContext, party: Party, startMonth: IsoMonth): void {
+  saveParty(context, {
+    partyId: party.id,
+    values: { ...getPartyValues(party), dealerType: 'COMPOSITION', filingFrequency: null },
+    profileChange: { kind: 'SCHEME_CHANGE', startMonth },
+  });
+}
+
+/** Unusual names, the rarer dealer types, scheme changes and a long-inactive party. */
 export default function setUpScenario(context: ScenarioContext): void {
   skipOnboarding(context);
   context.clock.setNow('2026-10-25T11:00');
@@ -27,22 +36,17 @@ export default function setUpScenario(context: ScenarioContext): void {
   editParty(context, { partyId: inactiveParty.id, values: { active: false } });
 
   context.clock.setNow(SCENARIO_NOW);
-  addParty(context, {
+  const changedParty = addParty(context, {
     name: LONGEST_NAME,
     gstin: '27AAKFA5120M1ZE',
-    dealerType: 'COMPOSITION',
-    filingFrequency: null,
     email: 'accounts.department@siddhivinayak-cold-storage.example',
   });
+  changeToComposition(context, changedParty, '2026-04');
   addParty(context, { name: 'श्री गणेश किराना स्टोर्स', notes: 'बिल हर महीने की 7 तारीख को आते हैं।' });
   addParty(context, { name: 'Bazaar Online', dealerType: 'TCS', filingFrequency: null });
   addParty(context, { name: 'Vindhya Head Office', dealerType: 'ISD', filingFrequency: null });
   addParty(context, { name: 'Dormant Ventures', active: false });
 
   const changingParty = addParty(context, { name: 'Kaveri Medicals', gstin: '29AAOFK6215B1ZD' });
-  saveParty(context, {
-    partyId: changingParty.id,
-    values: { ...getPartyValues(changingParty), dealerType: 'COMPOSITION', filingFrequency: null },
-    profileChange: { kind: 'SCHEME_CHANGE', startMonth: '2027-04' },
-  });
+  changeToComposition(context, changingParty, '2027-04');
 }

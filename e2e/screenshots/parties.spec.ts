@@ -26,6 +26,9 @@ test.describe('Parties', () => {
   test('list', async ({ page }) => {
     await openScenario(page, 'practice', '/parties');
     await captureState(page, 'parties-list');
+    await clickControl(page, 'More actions');
+    await captureState(page, 'parties-menu');
+    await clickControl(page, 'Close sheet');
     await page.getByLabel('Search name or GSTIN').fill('Kankan');
     await captureState(page, 'parties-no-match');
   });
@@ -132,6 +135,20 @@ test.describe('Party form', () => {
     await clickControl(page, 'Change start month');
     await captureState(page, 'party-form-start-month');
   });
+
+  test('replaced change', async ({ page }) => {
+    await openProfile(page, 'party-variants', 'Kaveri Medicals');
+    await clickControl(page, 'Edit');
+    await captureState(page, 'party-form-future-change');
+    await page.getByLabel('GSTIN (optional)').fill('');
+    await clickControl(page, /^State/);
+    await captureState(page, 'party-form-clear-state');
+    await clickControl(page, 'Close sheet');
+    await clickControl(page, 'Regular', 'radio');
+    await clickControl(page, /^Files quarterly/, 'switch');
+    await clickControl(page, 'Save');
+    await captureState(page, 'party-form-replaced-change');
+  });
 });
 
 test.describe('Party profile', () => {
@@ -141,6 +158,17 @@ test.describe('Party profile', () => {
     await clickControl(page, /^Done \d/, 'radio');
     await clickControl(page, /^Notes/);
     await captureState(page, 'party-profile-editing-notes');
+    await page.getByRole('textbox', { name: 'Notes' }).fill('Sends bills late. '.repeat(100));
+    await page.evaluate(() => window.fakes.sqlite.failWrites());
+    await clickControl(page, 'Done');
+    await scrollToText(page, 'Not saved yet');
+    await captureState(page, 'party-profile-unsaved-notes');
+  });
+
+  test('details', async ({ page }) => {
+    await openProfile(page, 'party-variants', 'Shree Siddhivinayak');
+    await scrollToText(page, 'Tracked since');
+    await captureState(page, 'party-profile-details');
   });
 
   for (const [stateName, scenarioName, partyName] of [

@@ -1,5 +1,5 @@
 import { COMPOSITION, MONTHLY, QUARTERLY } from '../../../test/factories';
-import { applyProfileChange, getDefaultStartMonth, getProfileInForce } from './filing-profiles';
+import { applyProfileChange, getProfileInForce } from './filing-profiles';
 
 const FIRST_PROFILE = { ...MONTHLY, startMonth: null };
 const PROFILES = [FIRST_PROFILE, { ...COMPOSITION, startMonth: '2027-04' }];
@@ -33,20 +33,4 @@ describe('applyProfileChange', () => {
   it('merges a profile into a preceding one with the same scheme', () => {
     expect(applyProfileChange(PROFILES, MONTHLY, { kind: 'CORRECTION' })).toEqual([FIRST_PROFILE]);
   });
-});
-
-describe('getDefaultStartMonth', () => {
-  it.each([
-    ['to Composition', '2027-01', '2027-04', MONTHLY, COMPOSITION],
-    ['to Composition', '2027-04', '2027-04', MONTHLY, COMPOSITION],
-    ['to Composition', '2027-05', '2028-04', MONTHLY, COMPOSITION],
-    ['into QRMP', '2027-07', '2027-07', MONTHLY, QUARTERLY],
-    ['out of QRMP', '2027-08', '2027-10', QUARTERLY, MONTHLY],
-    ['to Regular', '2027-08', '2027-08', COMPOSITION, MONTHLY],
-  ])(
-    'starts a move %s made in %s in %s',
-    (_description, currentMonth, expectedMonth, oldScheme, newScheme) => {
-      expect(getDefaultStartMonth(oldScheme, newScheme, currentMonth)).toBe(expectedMonth);
-    },
-  );
 });

@@ -1,5 +1,5 @@
-import { addMonths, getMonthNumber, type IsoMonth } from '../calendar/dates';
-import { APRIL_MONTH_NUMBER, getPeriod, type Period } from '../calendar/periods';
+import type { IsoMonth } from '../calendar/dates';
+import type { Period } from '../calendar/periods';
 
 export const DEALER_TYPES = ['REGULAR', 'COMPOSITION', 'TDS', 'TCS', 'ISD'] as const;
 export type DealerType = (typeof DEALER_TYPES)[number];
@@ -72,26 +72,4 @@ export function applyProfileChange(
   return isSameScheme(getLatestProfile(earlierProfiles), newProfile)
     ? earlierProfiles
     : [...earlierProfiles, newProfile];
-}
-
-/** A move into or out of QRMP by a Regular dealer, which can start only with a quarter. */
-export function isFrequencyChange(oldScheme: FilingScheme, newScheme: FilingScheme): boolean {
-  return oldScheme.dealerType === newScheme.dealerType && !isSameScheme(oldScheme, newScheme);
-}
-
-export function getDefaultStartMonth(
-  oldScheme: FilingScheme,
-  newScheme: FilingScheme,
-  currentMonth: IsoMonth,
-): IsoMonth {
-  if (newScheme.dealerType === 'COMPOSITION') {
-    return getMonthNumber(currentMonth) === APRIL_MONTH_NUMBER
-      ? currentMonth
-      : addMonths(getPeriod('FINANCIAL_YEAR', currentMonth).endMonth, 1);
-  }
-  if (isFrequencyChange(oldScheme, newScheme)) {
-    const quarter = getPeriod('QUARTER', currentMonth);
-    return quarter.startMonth === currentMonth ? currentMonth : addMonths(quarter.endMonth, 1);
-  }
-  return currentMonth;
 }

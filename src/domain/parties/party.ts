@@ -3,12 +3,12 @@ import type { OptionalReturnType } from '../returns/return-types';
 import {
   applyProfileChange,
   getLatestProfile,
-  isSameScheme,
   type FilingProfile,
   type FilingScheme,
   type ProfileChange,
 } from './filing-profiles';
 import { getGstinStateCode } from './gstin';
+import { isSchemeChange } from './scheme-changes';
 import type { StateCode } from './states';
 
 export const TURNOVER_BANDS = ['UP_TO_1_5_CRORE', 'UP_TO_5_CRORE', 'ABOVE_5_CRORE'] as const;
@@ -113,7 +113,7 @@ export function buildUpdatedParty(
   now: Date,
   profileChange?: ProfileChange,
 ): Party {
-  if (!profileChange && !isSameScheme(getLatestProfile(party.filingProfiles), values)) {
+  if (!profileChange && isSchemeChange(party.filingProfiles, values)) {
     throw new Error(`profileChange is required to change the scheme: partyId=${party.id}`);
   }
   const today = toIsoDate(now);

@@ -2,7 +2,7 @@ import { without } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { RowCard } from '../../components/layout/card';
-import type { FilingProfile } from '../../domain/parties/filing-profiles';
+import type { FilingScheme } from '../../domain/parties/filing-profiles';
 import { listAvailableOptionalReturns } from '../../domain/parties/optional-returns';
 import type { ReturnKey } from '../../domain/tasks/task';
 import type { SavePartyInput } from '../../services/parties/save-party';
@@ -14,8 +14,8 @@ import type { PartyFieldProps } from './use-party-form';
 
 type Props = PartyFieldProps & {
   draft: SavePartyInput;
-  /** An earlier scheme's annual returns fall due after the change, so their switches stay. */
-  savedProfiles: FilingProfile[];
+  /** The schemes whose optional returns get a switch. */
+  schemes: FilingScheme[];
   backlogKeys: ReturnKey[];
   onChangeBacklog: (backlogKeys: ReturnKey[]) => void;
 };
@@ -23,11 +23,11 @@ type Props = PartyFieldProps & {
 export function FilingOptionsCard({
   form,
   draft,
-  savedProfiles,
+  schemes,
   backlogKeys,
   onChangeBacklog,
 }: Props): ReactNode {
-  const optionalReturnTypes = listAvailableOptionalReturns([draft.values, ...savedProfiles]);
+  const optionalReturnTypes = listAvailableOptionalReturns(schemes);
   const moreReturnTypes = without(optionalReturnTypes, 'GSTR4');
   return (
     <RowCard>

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   addParty,
+  buildPartyValues,
   COMPOSITION,
   createTestContext,
   findTask,
@@ -11,6 +13,7 @@ import {
 import { enterText, flushUpdates, pressControl, renderApp } from '../../../test/render-app';
 import { selectActiveParties } from '../../database/party-queries';
 import { getParty } from '../../services/parties/read-party';
+import { saveParty } from '../../services/parties/save-party';
 
 async function openNewPartyForm(existingContext) {
   const context = existingContext ?? (await createTestContext('2027-05-05T10:00'));
@@ -22,6 +25,14 @@ async function openNewPartyForm(existingContext) {
 async function openEditForm(context, party) {
   await renderApp(context, `/party/${party.id}`);
   await pressControl('Edit');
+}
+
+function addPartyMovingToComposition(context, values) {
+  return saveParty(context, {
+    partyId: addParty(context, values).id,
+    values: buildPartyValues({ ...values, ...COMPOSITION }),
+    profileChange: { kind: 'SCHEME_CHANGE', startMonth: '2028-04' },
+  });
 }
 
 function getSavedParty(context) {
@@ -137,6 +148,41 @@ describe('an existing party', () => {
     expect(screen.getByRole('heading', { name: 'Ajanta Hardware' })).toBeOnTheScreen();
   });
 
+  it('clears the saved state', async () => {
+    const context = await createTestContext();
+    await openEditForm(context, addParty(context, { stateCode: '32' }));
+
+    await pressControl('State (optional): Kerala');
+    await pressControl('Clear state');
+    await pressControl('Save');
+
+    expect(getSavedParty(context).stateCode).toBeNull();
+  });
+
+  it('cannot clear the state while a quarterly scheme is in force', async () => {
+    const context = await createTestContext();
+    const party = addPartyMovingToComposition(context, { ...QUARTERLY, stateCode: '32' });
+    await openEditForm(context, party);
+
+    await pressControl('State: Kerala');
+
+    expect(screen.queryByText('Clear state')).not.toBeOnTheScreen();
+  });
+
+  it('follows a scheme change that another screen cancels', async () => {
+    const context = await createTestContext();
+    const party = addPartyMovingToComposition(context, MONTHLY);
+    await openEditForm(context, party);
+
+    await act(() => router.push(`/party/${party.id}`));
+    await flushUpdates();
+    await pressControl('Cancel');
+    await pressControl('Cancel the change');
+    await pressControl('Back');
+
+    expect(screen.getByRole('radio', { name: 'Regular' })).toBeChecked();
+  });
+
   it('says how many returns stop alerting when Active is switched off', async () => {
     const context = await createTestContext('2027-05-05T10:00');
     await openEditForm(context, addParty(context));
@@ -187,6 +233,30 @@ describe('a scheme change', () => {
     await pressControl(/I picked the wrong type/, 'radio');
 
     expect(screen.getByText('GSTR-1 for Dec 2026 and GSTR-3B for Dec 2026')).toBeOnTheScreen();
+  });
+
+  it('counts the added returns that are overdue', async () => {
+    const context = await createTestContext('2027-01-08T10:00');
+    const party = addParty(context);
+    context.clock.setNow('2027-05-05T10:00');
+    await openEditForm(context, party);
+
+    await pressControl('Composition', 'radio');
+    await pressControl('Save');
+    await pressControl(/I picked the wrong type/, 'radio');
+
+    expect(screen.getByText('Adds 2 overdue returns')).toBeOnTheScreen();
+  });
+
+  it('names the saved change that it replaces', async () => {
+    const context = await createTestContext();
+    await openEditForm(context, addPartyMovingToComposition(context, { stateCode: '32' }));
+
+    await pressControl('Regular', 'radio');
+    await pressControl(/Files quarterly/, 'switch');
+    await pressControl('Save');
+
+    expect(screen.getByText('Composition from April 2028')).toBeOnTheScreen();
   });
 
   it('starts in the chosen month', async () => {

@@ -40,7 +40,9 @@ type Props = {
 
 export function PartyForm({ partyId, savedParty, onSaved }: Props): ReactNode {
   const form = usePartyForm(savedParty ? getPartyValues(savedParty) : DEFAULT_PARTY_VALUES);
-  const draft = useCalendarDraft(form.control, partyId, savedParty);
+  const draft = useCalendarDraft(form.control, partyId);
+  // An earlier scheme's returns can fall due after a change, so its fields stay on the form.
+  const schemes = [draft.values, ...(savedParty?.filingProfiles ?? [])];
   const [backlogKeys, setBacklogKeys] = useState<ReturnKey[]>([]);
   const [unconfirmedInput, setUnconfirmedInput] = useState<SavePartyInput | null>(null);
   const { discardPrompt, leaveWithoutPrompt } = useDiscardGuard(
@@ -76,18 +78,25 @@ export function PartyForm({ partyId, savedParty, onSaved }: Props): ReactNode {
       <FormContent footer={footer}>
         <NameField form={form} autoFocus={!savedParty} />
         <GstinField form={form} partyId={partyId} />
-        <StateField form={form} />
+        <StateField
+          form={form}
+          hasQuarterlyScheme={schemes.some((scheme) => scheme.filingFrequency === 'QUARTERLY')}
+        />
         <DealerTypeField form={form} />
-        {savedParty && !draft.profileChange && <FutureSchemeNotice party={savedParty} />}
+        {savedParty && !isSchemeChange(savedParty.filingProfiles, draft.values) && (
+          <FutureSchemeNotice party={savedParty} />
+        )}
         <FilingOptionsCard
           form={form}
           draft={draft}
-          savedProfiles={savedParty?.filingProfiles ?? []}
+          schemes={schemes}
           backlogKeys={backlogKeys}
           onChangeBacklog={setBacklogKeys}
         />
         <ContactFields form={form} />
-        {draft.values.dealerType === 'REGULAR' && <TurnoverBandField form={form} />}
+        {schemes.some((scheme) => scheme.dealerType === 'REGULAR') && (
+          <TurnoverBandField form={form} />
+        )}
         <FormTextField control={form.control} name="notes" label="Notes" multiline />
       </FormContent>
       {savedParty && unconfirmedInput && (

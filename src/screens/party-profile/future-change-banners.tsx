@@ -6,14 +6,11 @@ import { showToast } from '../../components/overlays/toast';
 import { toIsoMonth } from '../../domain/calendar/dates';
 import { formatMonth } from '../../domain/formatting/date-formats';
 import type { Party } from '../../domain/parties/party';
-import {
-  listFutureSchemeChanges,
-  type FutureSchemeChange,
-} from '../../domain/parties/scheme-changes';
+import { listFutureSchemeChanges, type SchemeChange } from '../../domain/parties/scheme-changes';
 import { useCancelSchemeChange } from '../../query-hooks/party-edits';
 import { useToday } from '../../query-hooks/today';
 
-type Props = { partyId: string; change: FutureSchemeChange; isCancellable: boolean };
+type Props = { partyId: string; change: SchemeChange; isCancellable: boolean };
 
 function FutureChangeBanner({ partyId, change, isCancellable }: Props): ReactNode {
   const { schemeName, startMonth } = change;

@@ -5,9 +5,12 @@ import { AppText } from '../../components/display/app-text';
 import { RowCard } from '../../components/layout/card';
 import { ListRow } from '../../components/layout/list-row';
 import { Section } from '../../components/layout/section-header';
-import { formatDate } from '../../domain/formatting/date-formats';
+import { toIsoMonth } from '../../domain/calendar/dates';
+import { formatDate, formatMonth } from '../../domain/formatting/date-formats';
 import { TURNOVER_BAND_LABELS, type Party } from '../../domain/parties/party';
+import { findSchemeChangeInForce } from '../../domain/parties/scheme-changes';
 import { findState } from '../../domain/parties/states';
+import { useToday } from '../../query-hooks/today';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme/tokens';
 import { BACKLOG_TITLE } from '../party-form/backlog-sheet';
 import { AddBacklogSheet } from './actions/add-backlog-sheet';
@@ -26,10 +29,17 @@ function DetailRow({ label, value }: { label: string; value: string }): ReactNod
 export function PartyDetails({ party }: { party: Party }): ReactNode {
   const { mobileNumber, email, turnoverBand } = party;
   const state = findState(party.stateCode);
+  const schemeChange = findSchemeChangeInForce(party.filingProfiles, toIsoMonth(useToday()));
   const [isBacklogOpen, setIsBacklogOpen] = useState(false);
   return (
     <Section title="Details">
       <RowCard>
+        {schemeChange && (
+          <DetailRow
+            label={`${schemeChange.schemeName} since`}
+            value={formatMonth(schemeChange.startMonth)}
+          />
+        )}
         {state && <DetailRow label="State" value={state.name} />}
         {mobileNumber !== null && <DetailRow label="Mobile" value={mobileNumber} />}
         {email !== null && <DetailRow label="Email" value={email} />}

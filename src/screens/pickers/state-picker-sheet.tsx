@@ -1,6 +1,7 @@
 import { sortBy, xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
+import { Button } from '../../components/buttons/button';
 import { CheckboxRow, RadioRow } from '../../components/inputs/selection-rows';
 import { SheetActions } from '../../components/overlays/confirm-sheet';
 import { formatCount } from '../../domain/formatting/text-formats';
@@ -39,30 +40,37 @@ function StateListSheet(props: StateListSheetProps): ReactNode {
 
 type StatePickerSheetProps = {
   stateCode: StateCode | null;
-  onChange: (stateCode: StateCode) => void;
+  /** While a state is selected, adds a button that passes `null` to `onChange`. */
+  isClearable: boolean;
+  onChange: (stateCode: StateCode | null) => void;
   onDismiss: () => void;
 };
 
 /** Pressing a state calls `onDismiss`, then `onChange`. */
 export function StatePickerSheet({
   stateCode,
+  isClearable,
   onChange,
   onDismiss,
 }: StatePickerSheetProps): ReactNode {
+  function selectState(selectedCode: StateCode | null): void {
+    onDismiss();
+    onChange(selectedCode);
+  }
+
   return (
     <StateListSheet
       title="Choose a state"
       onDismiss={onDismiss}
       renderRow={({ code, name }) => (
-        <RadioRow
-          title={name}
-          isChecked={code === stateCode}
-          onPress={() => {
-            onDismiss();
-            onChange(code);
-          }}
-        />
+        <RadioRow title={name} isChecked={code === stateCode} onPress={() => selectState(code)} />
       )}
+      footer={
+        isClearable &&
+        stateCode !== null && (
+          <Button variant="tonal" label="Clear state" onPress={() => selectState(null)} />
+        )
+      }
     />
   );
 }

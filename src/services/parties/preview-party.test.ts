@@ -37,6 +37,15 @@ describe('findFirstDueTask', () => {
 
     expect(findFirstDueTask(context, input).dueDate).toBe('2027-07-24');
   });
+
+  it('starts an unconfirmed scheme change in the suggested month', async () => {
+    const context = await createTestContext('2027-05-05T10:00');
+    const party = addParty(context, COMPOSITION);
+
+    const task = findFirstDueTask(context, buildInput(MONTHLY, { partyId: party.id }));
+
+    expect(task).toMatchObject({ returnType: 'GSTR1', periodLabel: '2027-05' });
+  });
 });
 
 describe('listBacklogCandidates', () => {

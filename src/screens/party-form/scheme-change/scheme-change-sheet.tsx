@@ -19,6 +19,7 @@ import {
 import { useSavePartyPreview } from '../../../query-hooks/party-edits';
 import { useToday } from '../../../query-hooks/today';
 import type { SavePartyInput } from '../../../services/parties/save-party';
+import { ReplacedChangesBanner } from './replaced-changes-banner';
 import { StartMonthSheet } from './start-month-sheet';
 import { TaskDiffSummary } from './task-diff-summary';
 
@@ -46,7 +47,7 @@ export function SchemeChangeSheet({
   const profileChange = kind === 'CORRECTION' ? { kind } : { kind, startMonth };
   const taskDiff = useSavePartyPreview({ ...input, profileChange });
   const latestProfile = getLatestProfile(savedProfiles);
-  const schemeName = formatNewScheme(latestProfile, input.values);
+  const schemeName = formatNewScheme(savedProfiles, input.values);
 
   if (isChoosingMonth) {
     return (
@@ -96,6 +97,9 @@ export function SchemeChangeSheet({
           onPress={() => setKind('CORRECTION')}
         />
       </RowCard>
+      {kind === 'SCHEME_CHANGE' && (
+        <ReplacedChangesBanner profiles={savedProfiles} startMonth={startMonth} />
+      )}
       {taskDiff && <TaskDiffSummary taskDiff={taskDiff} today={today} />}
     </ConfirmSheet>
   );

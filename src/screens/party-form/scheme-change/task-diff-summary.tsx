@@ -20,6 +20,7 @@ type Props = { taskDiff: TaskDiff; today: IsoDate };
 
 export function TaskDiffSummary({ taskDiff, today }: Props): ReactNode {
   const removedDueTasks = groupPartyTasks(taskDiff.removedTasks, today).dueTasks;
+  const addedOverdueCount = taskDiff.addedTasks.filter((task) => task.dueDate < today).length;
   return (
     <>
       {removedDueTasks.length > 0 && (
@@ -27,6 +28,13 @@ export function TaskDiffSummary({ taskDiff, today }: Props): ReactNode {
           icon="alert-outline"
           title={`Removes ${formatCount(removedDueTasks.length, 'current or overdue return')}`}
           message={formatList(removedDueTasks.map(formatReturn))}
+        />
+      )}
+      {addedOverdueCount > 0 && (
+        <Banner
+          icon="alert-outline"
+          title={`Adds ${formatCount(addedOverdueCount, 'overdue return')}`}
+          message="Tick any that are already filed."
         />
       )}
       <Section title="What will happen">
