@@ -30,3 +30,17 @@ test('completing an overdue task offers to set its filing date', async ({ page }
 
   await expect(page.getByText('8 days × ₹50, up to ₹2,000')).toBeVisible();
 });
+
+test('a toast stays above the floating button of the next screen', async ({ page }) => {
+  await openOverdueTask(page);
+
+  await clickControl(page, 'Mark done');
+  await clickControl(page, 'Back');
+  await clickControl(page, 'Parties', 'tab');
+
+  const buttonBox = await page.getByRole('button', { name: 'Add party' }).boundingBox();
+  await expect(async () => {
+    const toastBox = await page.getByRole('alert').boundingBox();
+    expect(toastBox.y + toastBox.height).toBeLessThan(buttonBox.y);
+  }).toPass({ timeout: 5000 });
+});

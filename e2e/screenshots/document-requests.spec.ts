@@ -1,9 +1,10 @@
 import { expect, test } from '@playwright/test';
 
+import { openTask } from '../open-task';
 import { captureState, clickControl, openScenario } from '../preview';
 
 test('Ask for bills', async ({ page }) => {
-  await openScenario(page, 'practice', '/task/17');
+  await openTask(page, 'practice', 'Konkan Spice Traders', 'GSTR1 2026-12');
   await clickControl(page, 'Ask for bills');
   await captureState(page, 'document-request');
   await clickControl(page, 'Hindi', 'radio');
@@ -11,7 +12,7 @@ test('Ask for bills', async ({ page }) => {
 });
 
 test('Ask for bills without a mobile number', async ({ page }) => {
-  await openScenario(page, 'task-states', '/task/50');
+  await openTask(page, 'task-states', 'Omkar Plastics', 'GSTR3B 2026-10');
   await clickControl(page, 'Ask for bills');
   await captureState(page, 'document-request-no-number');
 });

@@ -1,5 +1,5 @@
 import { addParty, COMPOSITION, createTestContext, findTask } from '../../test/factories';
-import { buildDocumentRequest, requestDocuments } from './document-requests';
+import { buildDocumentRequest, buildRequestQueue, requestDocuments } from './document-requests';
 import { saveSettings } from './settings';
 import { completeTasks, setWorkflowStatus } from './tasks/edit-tasks';
 
@@ -64,10 +64,48 @@ describe('buildDocumentRequest', () => {
     expect(message.body).toBe('- CMP-08 (Apr–Jun 2027), due 18 Jul 2027');
   });
 
+  it('returns the time of the latest earlier request', async () => {
+    await openRequest('WHATSAPP');
+    context.clock.setNow('2027-05-08T10:00');
+
+    expect(buildDocumentRequest(context, party.id).lastRequestedAt).toBe(
+      '2027-05-05T04:30:00.000Z',
+    );
+  });
+
   it('returns null for a party without pending tasks', () => {
     const inactiveParty = addParty(context, { active: false });
 
     expect(buildDocumentRequest(context, inactiveParty.id)).toBeNull();
+  });
+});
+
+describe('buildRequestQueue after a request to one party at 02:00', () => {
+  let otherParty;
+  let taskIds;
+
+  beforeEach(async () => {
+    otherParty = addParty(context, { name: 'Bharat Textiles' });
+    taskIds = [party, otherParty].map((owner) => findTask(context, owner, 'GSTR1 2027-04').id);
+    context.clock.setNow('2027-05-06T02:00');
+    await openRequest('WHATSAPP', taskIds);
+  });
+
+  it('starts after that party on the same day', () => {
+    expect(buildRequestQueue(context, [otherParty.id, party.id], taskIds)).toEqual({
+      partyIds: [party.id, otherParty.id],
+      startIndex: 1,
+    });
+  });
+
+  it('starts at index 0 on the next day', () => {
+    context.clock.setNow('2027-05-07T00:00');
+
+    expect(buildRequestQueue(context, [otherParty.id, party.id], taskIds).startIndex).toBe(0);
+  });
+
+  it('starts at index 0 when no other party remains', () => {
+    expect(buildRequestQueue(context, [party.id], taskIds).startIndex).toBe(0);
   });
 });
 

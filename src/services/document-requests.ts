@@ -1,3 +1,8 @@
+import dayjs from 'dayjs';
+import { difference, intersection } from 'es-toolkit';
+
+import { selectRequestedPartyIds } from '../database/document-request-queries';
+import type { IsoInstant } from '../domain/calendar/dates';
 import {
   buildEmailUrl,
   buildSmsUrl,
@@ -9,6 +14,7 @@ import {
   type Message,
 } from '../domain/document-requests/message-templates';
 import {
+  findLastRequestInstant,
   listRequestedTasks,
   listWaitingTaskIds,
 } from '../domain/document-requests/requested-tasks';
@@ -22,9 +28,36 @@ import { editTasks } from './tasks/edit-tasks';
 
 export type MessageChannel = 'WHATSAPP' | 'SMS' | 'EMAIL' | 'SHARE_SHEET';
 
-export type DocumentRequest = { party: Party; message: Message; waitingTaskIds: TaskId[] };
+export type DocumentRequest = {
+  party: Party;
+  message: Message;
+  waitingTaskIds: TaskId[];
+  /** The latest earlier request for a task in `message`. */
+  lastRequestedAt: IsoInstant | undefined;
+};
 
 export type RequestDocumentsInput = { request: DocumentRequest; channel: MessageChannel };
+
+export type RequestQueue = { partyIds: string[]; startIndex: number };
+
+/**
+ * Resumes an interrupted queue: the parties with a request today for a selected task come before
+ * `startIndex`. When every party has one, the queue starts again at index 0.
+ */
+export function buildRequestQueue(
+  context: ServiceContext,
+  partyIds: string[],
+  selectedTaskIds: TaskId[] = [],
+): RequestQueue {
+  const startOfToday = dayjs(getToday(context)).toISOString();
+  const requestedIds = selectRequestedPartyIds(context.database, selectedTaskIds, startOfToday);
+  const completedIds = intersection(partyIds, requestedIds);
+  const remainingIds = difference(partyIds, requestedIds);
+  return {
+    partyIds: [...completedIds, ...remainingIds],
+    startIndex: remainingIds.length === 0 ? 0 : completedIds.length,
+  };
+}
 
 /** Returns `null` when the party does not exist or has no pending task. */
 export function buildDocumentRequest(
@@ -44,6 +77,7 @@ export function buildDocumentRequest(
     party,
     message: buildMessage({ template, language, partyName: party.name, tasks }),
     waitingTaskIds: listWaitingTaskIds(tasks, selectedTaskIds),
+    lastRequestedAt: findLastRequestInstant(tasks),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { IsoDate } from '../calendar/dates';
+import type { IsoDate, IsoInstant } from '../calendar/dates';
 import { getPendingCutoffDate, type Task, type TaskId } from '../tasks/task';
 
 /**
@@ -30,4 +30,11 @@ export function listWaitingTaskIds(requestedTasks: Task[], selectedTaskIds: Task
   return requestedTasks
     .filter((task) => task.workflowStatus !== 'READY' || selectedTaskIds.includes(task.id))
     .map((task) => task.id);
+}
+
+export function findLastRequestInstant(tasks: Task[]): IsoInstant | undefined {
+  return tasks
+    .flatMap((task) => task.documentsRequestedAt ?? [])
+    .sort()
+    .at(-1);
 }

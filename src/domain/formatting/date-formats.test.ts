@@ -1,4 +1,10 @@
-import { formatDaysAgo, formatLongDate, formatPeriod, formatRelativeDate } from './date-formats';
+import {
+  formatDaysAgo,
+  formatDaysUntil,
+  formatLongDate,
+  formatPeriod,
+  formatRelativeDate,
+} from './date-formats';
 
 describe('formatLongDate', () => {
   it('formats the local date', () => {
@@ -25,6 +31,15 @@ describe('formatDaysAgo', () => {
     ['2027-01-14', '6 days ago'],
   ])('formats %s as "%s" on 20 January 2027', (date, expectedText) => {
     expect(formatDaysAgo(date, '2027-01-20')).toBe(expectedText);
+  });
+});
+
+describe('formatDaysUntil', () => {
+  it.each([
+    ['2027-01-21', 'tomorrow'],
+    ['2027-01-26', 'in 6 days'],
+  ])('formats %s as "%s" on 20 January 2027', (date, expectedText) => {
+    expect(formatDaysUntil(date, '2027-01-20')).toBe(expectedText);
   });
 });
 

@@ -41,6 +41,12 @@ export function formatDaysAgo(date: IsoDate, today: IsoDate): string {
   return dayCount === 1 ? 'yesterday' : `${dayCount} days ago`;
 }
 
+/** "tomorrow" or "in 6 days". `date` must be after `today`. */
+export function formatDaysUntil(date: IsoDate, today: IsoDate): string {
+  const dayCount = countDaysBetween(today, date);
+  return dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`;
+}
+
 /** "January 2027" */
 export function formatMonth(month: IsoMonth): string {
   return dayjs(month).format('MMMM YYYY');

@@ -1,17 +1,16 @@
 import { sumBy } from 'es-toolkit';
 
-import { countDaysBetween, type IsoDate } from '../calendar/dates';
-import { formatCount, formatRupees } from '../formatting/text-formats';
+import { countDaysBetween, getLaterDate, type IsoDate } from '../calendar/dates';
 import type { TurnoverBand } from '../parties/party';
 import type { Task } from '../tasks/task';
 import { getOfficialDueDate } from './extensions';
 import type { GstReturnType } from './return-types';
 
 /** In rupees. The bounds differ only when the amount depends on an unknown turnover band. */
-type AmountRange = { minimum: number; maximum: number };
+export type AmountRange = { minimum: number; maximum: number };
 
 /** CGST plus SGST, in rupees. */
-type LateFeeRate = { dailyFee: number; limit: number | 'BY_TURNOVER' };
+export type LateFeeRate = { dailyFee: number; limit: number | 'BY_TURNOVER' };
 
 type LateFeeRule = {
   returnTypes: GstReturnType[];
@@ -19,11 +18,13 @@ type LateFeeRule = {
   nilRate: LateFeeRate;
 };
 
-type LateFeeEstimate = {
+export type LateFeeEstimate = {
   daysLate: number;
   dailyFee: number;
   limit: AmountRange;
   fee: AmountRange;
+  /** The fee if the return is filed as a nil return. */
+  nilFee: AmountRange;
 };
 
 type TaskDates = Pick<
@@ -60,8 +61,7 @@ export const INTEREST_RETURN_TYPES: GstReturnType[] = ['GSTR3B', 'CMP08', 'PMT06
 
 /** An edited date can postpone the last date without a fee, but cannot advance it. */
 function getLastOnTimeDate(task: TaskDates): IsoDate {
-  const officialDueDate = getOfficialDueDate(task);
-  return task.dueDate > officialDueDate ? task.dueDate : officialDueDate;
+  return getLaterDate(task.dueDate, getOfficialDueDate(task));
 }
 
 /** Counts through `today` for a pending task. A closed task without a filing date is not late. */
@@ -76,11 +76,24 @@ export function findLateFeeRule(returnType: GstReturnType): LateFeeRule | undefi
   return LATE_FEE_RULES.find(({ returnTypes }) => returnTypes.includes(returnType));
 }
 
-function getFeeLimit(rate: LateFeeRate, turnoverBand: TurnoverBand | null): AmountRange {
+export function getFeeLimit(rate: LateFeeRate, turnoverBand: TurnoverBand | null): AmountRange {
   if (rate.limit !== 'BY_TURNOVER') return { minimum: rate.limit, maximum: rate.limit };
   return {
     minimum: FEE_LIMITS_BY_TURNOVER[turnoverBand ?? 'UP_TO_1_5_CRORE'],
     maximum: FEE_LIMITS_BY_TURNOVER[turnoverBand ?? 'ABOVE_5_CRORE'],
+  };
+}
+
+function calculateFee(
+  rate: LateFeeRate,
+  daysLate: number,
+  turnoverBand: TurnoverBand | null,
+): AmountRange {
+  const limit = getFeeLimit(rate, turnoverBand);
+  const accruedFee = daysLate * rate.dailyFee;
+  return {
+    minimum: Math.min(accruedFee, limit.minimum),
+    maximum: Math.min(accruedFee, limit.maximum),
   };
 }
 
@@ -95,13 +108,13 @@ export function estimateLateFee(
   if (!rule || daysLate === 0) return null;
 
   const rate = task.isNil ? rule.nilRate : rule.standardRate;
-  const limit = getFeeLimit(rate, turnoverBand);
-  const accruedFee = daysLate * rate.dailyFee;
-  const fee = {
-    minimum: Math.min(accruedFee, limit.minimum),
-    maximum: Math.min(accruedFee, limit.maximum),
+  return {
+    daysLate,
+    dailyFee: rate.dailyFee,
+    limit: getFeeLimit(rate, turnoverBand),
+    fee: calculateFee(rate, daysLate, turnoverBand),
+    nilFee: calculateFee(rule.nilRate, daysLate, turnoverBand),
   };
-  return { daysLate, dailyFee: rate.dailyFee, limit, fee };
 }
 
 export function sumLateFees(estimates: LateFeeEstimate[]): AmountRange {
@@ -109,29 +122,4 @@ export function sumLateFees(estimates: LateFeeEstimate[]): AmountRange {
     minimum: sumBy(estimates, ({ fee }) => fee.minimum),
     maximum: sumBy(estimates, ({ fee }) => fee.maximum),
   };
-}
-
-/** "₹450" or "₹2,000 to ₹3,050" */
-export function formatAmountRange({ minimum, maximum }: AmountRange): string {
-  if (minimum === maximum) return formatRupees(minimum);
-  return `${formatRupees(minimum)} to ${formatRupees(maximum)}`;
-}
-
-/** "up to ₹2,000" or "capped at ₹2,000 to ₹10,000" */
-function formatFeeLimit(limit: AmountRange): string {
-  if (limit.minimum === limit.maximum) return `up to ${formatRupees(limit.maximum)}`;
-  return `capped at ${formatAmountRange(limit)}`;
-}
-
-/** "9 days × ₹50, up to ₹2,000" */
-export function formatFeeCalculation({ daysLate, dailyFee, limit }: LateFeeEstimate): string {
-  if (dailyFee === 0) return 'A nil return carries no late fee';
-  return `${formatCount(daysLate, 'day')} × ${formatRupees(dailyFee)}, ${formatFeeLimit(limit)}`;
-}
-
-/** "₹20 a day, up to ₹500" */
-export function formatFeeRate(rate: LateFeeRate): string {
-  if (rate.dailyFee === 0) return 'no fee';
-  const rateText = `${formatRupees(rate.dailyFee)} a day, ${formatFeeLimit(getFeeLimit(rate, null))}`;
-  return rate.limit === 'BY_TURNOVER' ? `${rateText} by last year’s turnover` : rateText;
 }

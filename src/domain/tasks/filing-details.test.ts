@@ -1,4 +1,4 @@
-import { filingDetailsSchema, findArnWarning } from './filing-details';
+import { filingDetailsSchema, findArnWarning, listFilingDatePresets } from './filing-details';
 
 const EMPTY_DETAILS = { filingDate: null, arn: null, isNil: false, note: null };
 
@@ -38,5 +38,17 @@ describe('findArnWarning', () => {
     ['AA271226041873', 'This has 14 characters; an ARN usually has 15'],
   ])('for %j returns %j', (arn, expectedWarning) => {
     expect(findArnWarning(arn)).toBe(expectedWarning);
+  });
+});
+
+describe('listFilingDatePresets on 20 May', () => {
+  it.each([
+    ['2027-05-18', ['2027-05-20', '2027-05-19', '2027-05-18', null]],
+    ['2027-05-19', ['2027-05-20', '2027-05-19', null]],
+    ['2027-05-25', ['2027-05-20', '2027-05-19', null]],
+  ])('for dueDate %s returns %j', (dueDate, expectedDates) => {
+    const presets = listFilingDatePresets(dueDate, '2027-05-20');
+
+    expect(presets.map((preset) => preset.value)).toEqual(expectedDates);
   });
 });

@@ -1,5 +1,6 @@
 import Joi from 'joi';
 
+import { addDays, type IsoDate } from '../calendar/dates';
 import { formatCount } from '../formatting/text-formats';
 import { optionalTextSchema } from '../parties/party-schema';
 import type { Task } from './task';
@@ -35,4 +36,17 @@ export function findArnWarning(arn: string | null): string | undefined {
 
 export function hasFilingDetails({ filingDate, arn, isNil, note }: FilingDetails): boolean {
   return filingDate !== null || arn !== null || isNil || note !== null;
+}
+
+type FilingDatePreset = { value: IsoDate | null; label: string };
+
+/** Includes `dueDate` only when it is in the past and differs from the other presets. */
+export function listFilingDatePresets(dueDate: IsoDate, today: IsoDate): FilingDatePreset[] {
+  const yesterday = addDays(today, -1);
+  return [
+    { value: today, label: 'Today' },
+    { value: yesterday, label: 'Yesterday' },
+    ...(dueDate < yesterday ? [{ value: dueDate, label: 'Due date' }] : []),
+    { value: null, label: 'No date' },
+  ];
 }

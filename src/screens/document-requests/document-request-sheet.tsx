@@ -10,7 +10,11 @@ import { SheetMessage } from '../../components/overlays/confirm-sheet';
 import { showToast } from '../../components/overlays/toast';
 import { formatNumber, formatPartyCount } from '../../domain/formatting/text-formats';
 import type { TaskId } from '../../domain/tasks/task';
-import { useDocumentRequest, useRequestDocuments } from '../../query-hooks/document-requests';
+import {
+  useDocumentRequest,
+  useRequestDocuments,
+  useRequestQueue,
+} from '../../query-hooks/document-requests';
 import type { MessageChannel } from '../../services/document-requests';
 import { DocumentRequestPreview } from './document-request-preview';
 
@@ -46,12 +50,11 @@ type Props = {
 };
 
 export function DocumentRequestSheet({ partyIds, taskIds, onDismiss }: Props): ReactNode {
-  // A request sets `WAITING`, which can remove its party from the caller's filtered selection.
-  const [queuedPartyIds] = useState(partyIds);
-  const [partyIndex, setPartyIndex] = useState(0);
+  const queue = useRequestQueue(partyIds, taskIds);
+  const [partyIndex, setPartyIndex] = useState(queue.startIndex);
   const [requestCount, setRequestCount] = useState(0);
-  const request = useDocumentRequest(queuedPartyIds[partyIndex] ?? '', taskIds);
-  const partyCount = queuedPartyIds.length;
+  const request = useDocumentRequest(queue.partyIds[partyIndex] ?? '', taskIds);
+  const partyCount = queue.partyIds.length;
 
   function showNextParty(newRequestCount: number): void {
     if (partyIndex + 1 < partyCount) {

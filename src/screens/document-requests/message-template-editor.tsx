@@ -30,6 +30,11 @@ export function MessageTemplateEditor({ control, language }: Props): ReactNode {
     setCursorIndex(cursorIndex + placeholder.length);
   }
 
+  function restoreDefault(): void {
+    field.onChange(DEFAULT_MESSAGE_TEMPLATES[language]);
+    setCursorIndex(DEFAULT_MESSAGE_TEMPLATES[language].length);
+  }
+
   return (
     <>
       <TextField
@@ -54,11 +59,7 @@ export function MessageTemplateEditor({ control, language }: Props): ReactNode {
           label="Insert returns"
           onPress={() => insertPlaceholder(RETURNS_PLACEHOLDER)}
         />
-        <ActionTile
-          icon="restore"
-          label="Restore default"
-          onPress={() => field.onChange(DEFAULT_MESSAGE_TEMPLATES[language])}
-        />
+        <ActionTile icon="restore" label="Restore default" onPress={restoreDefault} />
       </ActionTileRow>
       <Section title="Preview">
         <MessagePreview text={buildExampleMessage(template, language, today).body} />

@@ -64,16 +64,14 @@ export function DueDateRuleRow({ rule }: Props): ReactNode {
   const { returnType } = rule;
   return (
     <View style={styles.row}>
-      <View style={styles.line}>
-        <AppText variant="rowTitle" style={styles.flexible}>
-          {RETURN_TYPE_LABELS[returnType]}
-        </AppText>
+      <View style={styles.titleLine}>
+        <AppText variant="rowTitle">{RETURN_TYPE_LABELS[returnType]}</AppText>
         {isOptionalReturnType(returnType) && <Chip isCompact label="Turn on per party" />}
       </View>
       <AppText variant="caption" color="secondaryText">
         {RETURN_TYPE_EXPLANATIONS[returnType]}
       </AppText>
-      <View style={styles.line}>
+      <View style={styles.scheduleLine}>
         <Icon name="calendar" color="primary" size={16} />
         <AppText variant="caption" weight="semibold" color="primary" style={styles.flexible}>
           {formatRuleSchedule(rule)}
@@ -86,7 +84,14 @@ export function DueDateRuleRow({ rule }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: spacing.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  scheduleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   flexible: { flex: 1 },
   statesButton: { alignSelf: 'flex-start', marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { RowCard } from '../../components/layout/card';
 import { ListRow } from '../../components/layout/list-row';
 import { Section } from '../../components/layout/section-header';
+import { formatFeeRate } from '../../domain/formatting/fee-formats';
 import { formatList } from '../../domain/formatting/text-formats';
 import {
   ANNUAL_INTEREST_PERCENT,
-  formatFeeRate,
   INTEREST_RETURN_TYPES,
   LATE_FEE_RULES,
 } from '../../domain/returns/late-fees';

@@ -3,7 +3,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 
 import { DatePicker } from '../../components/inputs/date-picker';
 import { SelectField } from '../../components/inputs/select-field';
-import { addDays } from '../../domain/calendar/dates';
+import { addDays, getLaterDate } from '../../domain/calendar/dates';
 import { formatLongDate } from '../../domain/formatting/date-formats';
 import { formatStatutoryDueDates } from '../../domain/formatting/return-formats';
 import type { ExtensionValues } from '../../domain/returns/extensions';
@@ -32,7 +32,7 @@ export function ExtendedDateField({ control }: { control: Control<ExtensionValue
       {isPickerOpen && (
         <DatePicker
           title="New due date"
-          date={field.value || minimumDate || today}
+          date={minimumDate ? getLaterDate(field.value, minimumDate) : field.value || today}
           minimumDate={minimumDate}
           onConfirm={(date) => {
             setIsPickerOpen(false);

@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/buttons/button';
 import { EmptyState, IconIllustration } from '../../components/display/empty-state';
+import { AppList } from '../../components/layout/app-list';
 import { BottomBar } from '../../components/layout/bottom-bar';
 import { CardSegment } from '../../components/layout/card';
 import { Screen, ScrollContent } from '../../components/layout/screen';
+import { useScrollDivider } from '../../components/layout/use-scroll-divider';
 import { StackHeader } from '../../components/navigation/headers';
 import type { Extension } from '../../domain/returns/extensions';
 import { useExtensions } from '../../query-hooks/extensions';
@@ -19,6 +20,7 @@ function AddExtensionButton(): ReactNode {
 }
 
 function ExtensionList({ extensions }: { extensions: Extension[] }): ReactNode {
+  const { divider, onScroll } = useScrollDivider();
   if (extensions.length === 0) {
     return (
       <ScrollContent>
@@ -34,7 +36,8 @@ function ExtensionList({ extensions }: { extensions: Extension[] }): ReactNode {
   }
   return (
     <>
-      <FlashList
+      {divider}
+      <AppList
         data={extensions}
         keyExtractor={(extension) => extension.id}
         renderItem={({ item, index }) => (
@@ -42,7 +45,7 @@ function ExtensionList({ extensions }: { extensions: Extension[] }): ReactNode {
             <ExtensionRow extension={item} />
           </CardSegment>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={onScroll}
         contentContainerStyle={styles.listContent}
       />
       <BottomBar>

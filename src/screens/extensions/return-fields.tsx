@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { SelectField } from '../../components/inputs/select-field';
 import { OptionSheet } from '../../components/overlays/option-sheet';
@@ -13,7 +12,6 @@ import {
   type GstReturnType,
 } from '../../domain/returns/return-types';
 import { listStatutoryDueDates } from '../../domain/returns/statutory-dates';
-import { spacing } from '../../theme/tokens';
 import { PeriodPickerSheet } from './period-picker-sheet';
 
 const RETURN_TYPE_OPTIONS = RETURN_TYPES.map((value) => ({
@@ -35,22 +33,18 @@ export function ReturnFields({ control }: { control: Control<ExtensionValues> })
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.typeColumn}>
-        <SelectField
-          label="Return"
-          valueText={RETURN_TYPE_LABELS[typeField.value]}
-          onPress={() => setOpenPicker('RETURN_TYPE')}
-        />
-      </View>
-      <View style={styles.periodColumn}>
-        <SelectField
-          label="Period"
-          valueText={periodLabel === '' ? undefined : formatPeriod(periodLabel)}
-          error={fieldState.error?.message}
-          onPress={() => setOpenPicker('PERIOD')}
-        />
-      </View>
+    <>
+      <SelectField
+        label="Return"
+        valueText={RETURN_TYPE_LABELS[typeField.value]}
+        onPress={() => setOpenPicker('RETURN_TYPE')}
+      />
+      <SelectField
+        label="Period"
+        valueText={periodLabel === '' ? undefined : formatPeriod(periodLabel)}
+        error={fieldState.error?.message}
+        onPress={() => setOpenPicker('PERIOD')}
+      />
       {openPicker === 'RETURN_TYPE' && (
         <OptionSheet
           label="Choose a return"
@@ -68,12 +62,6 @@ export function ReturnFields({ control }: { control: Control<ExtensionValues> })
           onDismiss={() => setOpenPicker(null)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  typeColumn: { flex: 4 },
-  periodColumn: { flex: 5 },
-});

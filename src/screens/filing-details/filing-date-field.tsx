@@ -4,11 +4,13 @@ import { DatePicker } from '../../components/inputs/date-picker';
 import type { FieldMessages } from '../../components/inputs/field-frame';
 import { FilterChips } from '../../components/inputs/filter-chips';
 import { SelectField } from '../../components/inputs/select-field';
-import { addDays, type IsoDate } from '../../domain/calendar/dates';
+import type { IsoDate } from '../../domain/calendar/dates';
 import { formatLongDate, formatShortDate } from '../../domain/formatting/date-formats';
+import { formatAmountRange } from '../../domain/formatting/fee-formats';
 import { formatCount } from '../../domain/formatting/text-formats';
 import type { TurnoverBand } from '../../domain/parties/party';
-import { countDaysLate, estimateLateFee, formatAmountRange } from '../../domain/returns/late-fees';
+import { countDaysLate, estimateLateFee } from '../../domain/returns/late-fees';
+import { listFilingDatePresets } from '../../domain/tasks/filing-details';
 import type { Task } from '../../domain/tasks/task';
 import { useToday } from '../../query-hooks/today';
 
@@ -19,7 +21,9 @@ function getLatenessMessages(
 ): FieldMessages {
   const daysLate = countDaysLate(task, today);
   if (daysLate === 0) {
-    return { helperText: `Due ${formatShortDate(task.dueDate, today)}. Counts as filed on time.` };
+    const statusText =
+      task.filingDate === null ? 'Without a date it counts as on time.' : 'Filed on time.';
+    return { helperText: `Due ${formatShortDate(task.dueDate, today)}. ${statusText}` };
   }
   const estimate = estimateLateFee(task, turnoverBand, today);
   const feeText = estimate ? ` · estimated fee ${formatAmountRange(estimate.fee)}` : '';
@@ -49,11 +53,7 @@ export function FilingDateField({ draftTask, turnoverBand, onChange }: Props): R
       />
       <FilterChips
         label="Quick filing dates"
-        options={[
-          { value: today, label: 'Today' },
-          { value: addDays(today, -1), label: 'Yesterday' },
-          { value: null, label: 'No date' },
-        ]}
+        options={listFilingDatePresets(draftTask.dueDate, today)}
         value={filingDate}
         onChange={onChange}
       />

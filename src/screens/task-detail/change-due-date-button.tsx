@@ -13,22 +13,20 @@ import { openNewExtension } from '../extensions/new-extension-route';
 
 type Props = { task: Task; partyName: string };
 
-/** A date after the official one can be an extension, so the user also chooses who it is for. */
+/** A date after the official one can be an extension, so the user also chooses its scope. */
 export function ChangeDueDateButton({ task, partyName }: Props): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [laterDate, setLaterDate] = useState<IsoDate | null>(null);
   const setEditedDueDate = useSetEditedDueDate();
-  const officialDueDate = getOfficialDueDate(task);
 
   function saveForParty(date: IsoDate): void {
     if (date === task.dueDate) return;
-    const editedDueDate = date === officialDueDate ? null : date;
-    setEditedDueDate.mutate({ taskIds: [task.id], editedDueDate });
+    setEditedDueDate.mutate({ taskIds: [task.id], editedDueDate: date });
   }
 
   function confirmDate(date: IsoDate): void {
     setIsPickerOpen(false);
-    if (date > officialDueDate) setLaterDate(date);
+    if (date > getOfficialDueDate(task)) setLaterDate(date);
     else saveForParty(date);
   }
 

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { ActionTile, ActionTileRow } from '../../components/buttons/action-tiles';
 import { SegmentedControl } from '../../components/inputs/segmented-control';
 import { Section } from '../../components/layout/section-header';
-import { toIsoDate, type IsoDate } from '../../domain/calendar/dates';
-import { formatDaysAgo } from '../../domain/formatting/date-formats';
+import type { IsoDate } from '../../domain/calendar/dates';
+import { formatDocumentRequestAge } from '../../domain/formatting/return-formats';
 import type { Party } from '../../domain/parties/party';
 import { WORKFLOW_STATUS_OPTIONS, type Task } from '../../domain/tasks/task';
 import { useSetWorkflowStatus } from '../../query-hooks/task-edits';
@@ -20,7 +20,7 @@ export function PendingTaskActions({ task, party, today }: Props): ReactNode {
   const callParty = useCallParty();
   const requestCaption =
     task.documentsRequestedAt !== null &&
-    `Asked for bills ${formatDaysAgo(toIsoDate(task.documentsRequestedAt), today)}`;
+    formatDocumentRequestAge(task.documentsRequestedAt, today);
 
   return (
     <>

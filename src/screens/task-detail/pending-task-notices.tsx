@@ -6,7 +6,7 @@ import { countDaysLate } from '../../domain/returns/late-fees';
 import { useMarkTasksNotApplicable } from '../../query-hooks/task-edits';
 import type { TaskDetail } from '../../services/tasks/task-detail';
 import { EwayBillWarning } from './eway-bill-warning';
-import { SequenceHints } from './sequence-hints';
+import { SequenceHint } from './sequence-hint';
 
 type Props = { detail: TaskDetail; today: IsoDate };
 
@@ -32,7 +32,7 @@ export function PendingTaskNotices({ detail, today }: Props): ReactNode {
           action={{ label: 'Not applicable', onPress: () => markNotApplicable.mutate([task.id]) }}
         />
       )}
-      <SequenceHints task={task} partyTasks={partyTasks} today={today} />
+      <SequenceHint task={task} partyTasks={partyTasks} today={today} />
       {isLate && <EwayBillWarning partyTasks={partyTasks} today={today} />}
     </>
   );

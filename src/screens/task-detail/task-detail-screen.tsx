@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { Screen, ScrollContent } from '../../components/layout/screen';
 import { StackHeader } from '../../components/navigation/headers';
+import { countDaysLate } from '../../domain/returns/late-fees';
 import { useTaskDetail } from '../../query-hooks/task-detail';
 import { useToday } from '../../query-hooks/today';
 import { ClosedTaskRecord } from './closed-task-record';
-import { InterestNote } from './interest-note';
-import { LateFeeCard } from './late-fee-card';
+import { AccruedLateCharges, LateChargeRates } from './late-charges';
 import { MissingTaskScreen } from './missing-task-screen';
 import { PendingTaskActions } from './pending-task-actions';
 import { PendingTaskNotices } from './pending-task-notices';
@@ -26,6 +26,7 @@ export function TaskDetailScreen(): ReactNode {
 
   const { task, party } = detail;
   const isPending = task.status === 'PENDING';
+  const isLate = countDaysLate(task, today) > 0;
   return (
     <Screen>
       <StackHeader>{!task.isPruned && <TaskMenu task={task} />}</StackHeader>
@@ -37,10 +38,10 @@ export function TaskDetailScreen(): ReactNode {
         ) : (
           <ClosedTaskRecord task={task} />
         )}
-        <LateFeeCard task={task} party={party} today={today} />
-        <InterestNote task={task} today={today} />
+        {isLate && <AccruedLateCharges task={task} party={party} today={today} />}
         {isPending && <PendingTaskActions task={task} party={party} today={today} />}
         <TaskReminders taskId={task.id} />
+        {isPending && !isLate && <LateChargeRates task={task} party={party} />}
       </ScrollContent>
       {!task.isPruned && <TaskActionBar task={task} />}
     </Screen>

@@ -7,10 +7,13 @@ import { RowCard } from '../../components/layout/card';
 import { ListRow } from '../../components/layout/list-row';
 import { PartyAvatar } from '../../components/parties/party-avatar';
 import { PartyCaption } from '../../components/parties/party-caption';
-import { countDaysBetween, type IsoDate } from '../../domain/calendar/dates';
-import { formatLongDate, formatShortDate } from '../../domain/formatting/date-formats';
+import type { IsoDate } from '../../domain/calendar/dates';
+import {
+  formatDaysUntil,
+  formatLongDate,
+  formatShortDate,
+} from '../../domain/formatting/date-formats';
 import { formatExtensionDetails } from '../../domain/formatting/return-formats';
-import { formatCount } from '../../domain/formatting/text-formats';
 import { findState } from '../../domain/parties/states';
 import { getOfficialDueDate } from '../../domain/returns/extensions';
 import { useSetEditedDueDate } from '../../query-hooks/task-edits';
@@ -23,7 +26,7 @@ type Props = { detail: TaskDetail; today: IsoDate };
 export function TaskSummaryCard({ detail: { task, party, extension }, today }: Props): ReactNode {
   const setEditedDueDate = useSetEditedDueDate();
   const isPending = task.status === 'PENDING';
-  const daysLeft = countDaysBetween(today, task.dueDate);
+  const isUpcoming = isPending && task.dueDate > today;
   const resetButton = (
     <TextButton
       label="Reset"
@@ -50,7 +53,7 @@ export function TaskSummaryCard({ detail: { task, party, extension }, today }: P
       <ListRow
         leading={<IconTile icon="calendar" />}
         title={formatLongDate(task.dueDate)}
-        subtitle={isPending && daysLeft > 0 ? `Due in ${formatCount(daysLeft, 'day')}` : 'Due date'}
+        subtitle={isUpcoming ? `Due ${formatDaysUntil(task.dueDate, today)}` : 'Due date'}
         trailingControl={isPending && <ChangeDueDateButton task={task} partyName={party.name} />}
       />
       {task.editedDueDate !== null && (
