@@ -12,7 +12,7 @@ import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../display/app-text';
 import { useBackHandler } from '../navigation/use-back-handler';
 import { ModalPortal } from './modal-portal';
-import { hideToast } from './toast';
+import { hideSuccessToast } from './toast';
 
 const ENTRY_OFFSET = 240;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -38,7 +38,7 @@ export function BottomSheet(props: Props): ReactNode {
   // An open keyboard or toast would cover the sheet.
   useEffect(() => {
     Keyboard.dismiss();
-    hideToast();
+    hideSuccessToast();
   }, []);
   if (!isScreenFocused) return null;
 

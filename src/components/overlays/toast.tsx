@@ -20,9 +20,14 @@ export type ToastAction = { label: string; onPress: () => void };
 
 type ToastParams = ToastConfigParams<{ actions: ToastAction[] }>;
 
-function presentToast(type: 'success' | 'error', message: string, actions: ToastAction[]): void {
+type ToastType = 'success' | 'error';
+
+let lastToastType: ToastType | undefined;
+
+function presentToast(type: ToastType, message: string, actions: ToastAction[]): void {
   const isLong = type === 'error' || actions.length > 0;
   const visibilityTime = isLong ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  lastToastType = type;
   Toast.show({ type, text1: message, props: { actions }, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -35,8 +40,9 @@ export function showErrorToast(message: string, actions: ToastAction[] = []): vo
   presentToast('error', message, actions);
 }
 
-export function hideToast(): void {
-  Toast.hide();
+/** An error toast stays, because it can be the only report of a failure. */
+export function hideSuccessToast(): void {
+  if (lastToastType === 'success') Toast.hide();
 }
 
 function ToastView({

@@ -248,7 +248,16 @@ describe('an open sheet', () => {
     expect(screen.queryByRole('button', { name: 'Mark done' })).toBeNull();
   });
 
-  it('closes an earlier toast', async () => {
+  it('keeps an error toast', async () => {
+    await openTask();
+    await pressControl('Call');
+
+    await pressControl('More actions');
+
+    expect(screen.getByText('No mobile number saved')).toBeOnTheScreen();
+  });
+
+  it('closes a success toast', async () => {
     await openTask();
     await pressControl('Mark done');
 
