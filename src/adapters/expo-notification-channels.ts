@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit';
 import {
   AndroidImportance,
   getNotificationChannelsAsync,
@@ -12,16 +11,19 @@ import {
   type NotificationChannel,
 } from '../domain/notifications/notification';
 
+let hasCreatedChannels = false;
+
 /** Android needs the channels before it shows the permission prompt or a notification. */
-export const createChannels = once(async (): Promise<void> => {
-  if (Platform.OS !== 'android') return;
+export async function createChannels(): Promise<void> {
+  if (Platform.OS !== 'android' || hasCreatedChannels) return;
   for (const channel of NOTIFICATION_CHANNELS) {
     await setNotificationChannelAsync(channel, {
       name: NOTIFICATION_CHANNEL_LABELS[channel],
       importance: AndroidImportance.HIGH,
     });
   }
-});
+  hasCreatedChannels = true;
+}
 
 export async function listBlockedChannels(): Promise<NotificationChannel[]> {
   if (Platform.OS !== 'android') return [];

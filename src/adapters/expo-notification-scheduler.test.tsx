@@ -60,6 +60,19 @@ describe('scheduleRequest', () => {
     expect(channelIds).toEqual({ android: ['BRIEFINGS', 'REMINDERS'], ios: [] }[Platform.OS]);
   });
 
+  it('succeeds after an earlier call failed to create the categories', async () => {
+    await jest.isolateModulesAsync(async () => {
+      const { setNotificationCategoryAsync } = jest.requireMock('expo-notifications');
+      const scheduler = jest.requireActual(
+        './expo-notification-scheduler',
+      ).expoNotificationScheduler;
+      setNotificationCategoryAsync.mockRejectedValueOnce(new Error('Service unavailable'));
+      await expect(scheduler.scheduleRequest(REQUEST)).rejects.toThrow('Service unavailable');
+
+      await expect(scheduler.scheduleRequest(REQUEST)).resolves.toBeUndefined();
+    });
+  });
+
   it.each([
     [null, ['Snooze 1 hour']],
     [7, ['Snooze 1 hour', 'Mark done']],

@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 
 import {
@@ -27,10 +26,14 @@ const COMPLETE_TASK_BUTTON: ActionButton = {
 };
 const ACTION_BUTTONS = [SNOOZE_BUTTON, COMPLETE_TASK_BUTTON];
 
-const createCategories = once(async (): Promise<void> => {
+let hasCreatedCategories = false;
+
+async function createCategories(): Promise<void> {
+  if (hasCreatedCategories) return;
   await Notifications.setNotificationCategoryAsync(REMINDER_CATEGORY, [SNOOZE_BUTTON]);
   await Notifications.setNotificationCategoryAsync(TASK_REMINDER_CATEGORY, ACTION_BUTTONS);
-});
+  hasCreatedCategories = true;
+}
 
 function buildContent(request: NotificationRequest): Notifications.NotificationContentInput {
   // iOS lists a date trigger as an interval, so `data` holds the whole request.

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 
 import { addParty, buildPartyValues, createTestContext, findTask } from '../../../test/factories';
 import {
@@ -128,6 +128,25 @@ describe('reconcileNotifications', () => {
     await reconcileNotifications(context);
 
     expect(await listPendingRequests(context, 'BRIEFING')).toHaveLength(24);
+  });
+
+  it('schedules the remaining requests after one is rejected', async () => {
+    jest.spyOn(context.notificationScheduler, 'scheduleRequest').mockRejectedValueOnce(new Error());
+
+    await reconcileNotifications(context).catch(noop);
+
+    expect(await listPendingRequests(context, 'BRIEFING')).toHaveLength(23);
+  });
+
+  it('schedules a new request after a cancellation is rejected', async () => {
+    await reconcileNotifications(context);
+    completeAprilGstr1(party);
+    addReminder(context, '2027-05-06T10:00');
+    jest.spyOn(context.notificationScheduler, 'cancelRequest').mockRejectedValueOnce(new Error());
+
+    await reconcileNotifications(context).catch(noop);
+
+    expect(await listPendingRequests(context, 'REMINDER')).toHaveLength(1);
   });
 
   it('rejects with NotificationSchedulingError when the scheduler fails', async () => {

@@ -50,21 +50,28 @@ async function applyPlan(context: ServiceContext, options: ReconcileOptions): Pr
     ...pendingRequests.filter(({ kind }) => kind === 'TEST'),
   ];
 
+  // A rejected call must not prevent the later requests from being scheduled.
+  const errors: unknown[] = [];
+  const recordError = (error: unknown): number => errors.push(error);
+
   // Cancelling first keeps the count of pending requests within the system's limit.
   for (const request of differenceBy(pendingRequests, expectedRequests, ({ id }) => id)) {
-    await scheduler.cancelRequest(request.id);
+    await scheduler.cancelRequest(request.id).catch(recordError);
   }
   const pendingRequestsById = keyBy(pendingRequests, ({ id }) => id);
   for (const request of plan) {
     const isStale =
       options.isRescheduleForced || !isEqual(request, pendingRequestsById[request.id]);
-    if (isStale && isSchedulable(context, request)) await scheduler.scheduleRequest(request);
+    if (isStale && isSchedulable(context, request)) {
+      await scheduler.scheduleRequest(request).catch(recordError);
+    }
   }
+  if (errors.length > 0) throw errors[0];
 }
 
 /**
- * Makes the pending requests equal the plan. Calls run one at a time, each on the data as it is
- * when its turn comes. Rejects with `NotificationSchedulingError`.
+ * Makes the pending requests equal the plan. Calls are serialized, and each reads the data after it
+ * acquires the mutex. Rejects with `NotificationSchedulingError`.
  */
 export function reconcileNotifications(
   context: ServiceContext,
