@@ -4,6 +4,10 @@ import type { SqliteConnection } from '../ports/sqlite-connection';
 
 const DATABASE_FILE_NAME = 'gst-tracker.db';
 
+/**
+ * expo-sqlite shares one reference-counted native connection among the callers in a process, so the
+ * background job's `close` leaves the app's connection open.
+ */
 export function openExpoSqliteConnection(): SqliteConnection {
   const database = openDatabaseSync(DATABASE_FILE_NAME);
   return {
