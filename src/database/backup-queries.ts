@@ -65,6 +65,11 @@ export function selectBackupReminders(database: Database): BackupReminder[] {
     .all();
 }
 
+/** Returns a number that increases with each row that this connection writes. */
+export function selectChangeCount(database: Database): number | undefined {
+  return database.values<[number]>(sql`select total_changes()`)[0]?.[0];
+}
+
 /** Deletes every record and resets every setting except `hasCompletedOnboarding`. */
 export function resetDatabase(database: Database): void {
   const { hasCompletedOnboarding } = selectSettings(database);
@@ -115,10 +120,23 @@ function resolveReminderTask(database: Database, { task, ...fields }: BackupRemi
   return { ...fields, taskId: linkedTask?.id ?? null };
 }
 
-/** Expects a database without records. */
-export function insertBackup(database: Database, backup: Backup): void {
-  insertRows(database, parties, backup.parties);
-  backup.parties.forEach((party) => insertBackupTasks(database, party));
+/** Building an index once is several times faster than updating it for every row of the table. */
+function runWithoutTaskIndexes(database: Database, write: () => void): void {
+  const indexes = database.values<[name: string, definition: string]>(
+    sql`select name, sql from sqlite_schema where type = 'index' and tbl_name = 'tasks'`,
+  );
+  for (const [name] of indexes) database.run(sql`drop index ${sql.identifier(name)}`);
+  write();
+  for (const [, definition] of indexes) database.run(sql.raw(definition));
+}
+
+/** Runs in the caller's transaction, whose rollback also restores the indexes. */
+export function replaceAllRows(database: Database, backup: Backup): void {
+  runWithoutTaskIndexes(database, () => {
+    resetDatabase(database);
+    insertRows(database, parties, backup.parties);
+    backup.parties.forEach((party) => insertBackupTasks(database, party));
+  });
   const reminderRows = backup.reminders.map((reminder) => resolveReminderTask(database, reminder));
   insertRows(database, reminders, reminderRows);
   insertRows(database, extensions, backup.extensions);

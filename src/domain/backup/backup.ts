@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import { getFirstDate, type IsoDate, type IsoInstant } from '../calendar/dates';
 import { parsePeriodLabel, type PeriodLabel } from '../calendar/periods';
 import type { Party } from '../parties/party';
@@ -66,13 +68,14 @@ export function hasRecords(recordCounts: RecordCounts): boolean {
   return Object.values(recordCounts).some((count) => count > 0);
 }
 
+function countDoneTasks({ tasks }: BackupParty): number {
+  return tasks.filter(([, , , , details]) => details.status === 'DONE').length;
+}
+
 export function countBackupRecords({ parties, reminders, extensions }: Backup): RecordCounts {
-  const doneTasks = parties.flatMap((party) =>
-    party.tasks.filter(([, , , , details]) => details.status === 'DONE'),
-  );
   return {
     partyCount: parties.length,
-    doneTaskCount: doneTasks.length,
+    doneTaskCount: sumBy(parties, countDoneTasks),
     reminderCount: reminders.length,
     extensionCount: extensions.length,
   };

@@ -1,8 +1,8 @@
-import { insertBackup, resetDatabase } from '../../database/backup-queries';
+import { replaceAllRows } from '../../database/backup-queries';
 import { updateSettings } from '../../database/settings-queries';
 import type { Backup } from '../../domain/backup/backup';
 import type { ExportStatus } from '../../domain/backup/export-status';
-import { toIsoMonth } from '../../domain/calendar/dates';
+import { getEarlierDate, toIsoDate, toIsoMonth } from '../../domain/calendar/dates';
 import { resetNotifications } from '../notifications/reset-notifications';
 import { getToday, type ServiceContext } from '../service-context';
 import { insertMissingTasks } from '../tasks/sync-tasks';
@@ -14,14 +14,13 @@ export async function replaceAllData(
   exportStatus: ExportStatus,
 ): Promise<void> {
   const { database } = context;
+  const today = getToday(context);
+  // The backup already holds every task that was due before its export.
+  const renewalStartDate = getEarlierDate(toIsoDate(backup.exportedAt), today);
   database.transaction(() => {
-    resetDatabase(database);
-    insertBackup(database, backup);
-    insertMissingTasks(context, backup.parties);
-    updateSettings(database, {
-      ...exportStatus,
-      lastGenerationMonth: toIsoMonth(getToday(context)),
-    });
+    replaceAllRows(database, backup);
+    insertMissingTasks(context, backup.parties, renewalStartDate);
+    updateSettings(database, { ...exportStatus, lastGenerationMonth: toIsoMonth(today) });
   });
   await resetNotifications(context);
 }
