@@ -15,7 +15,7 @@ async function pickFile(): Promise<InputFile | null> {
 
 async function downloadFile({ name, mimeType, content }: OutputFile): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   link.download = name;
   link.click();
 }

@@ -21,13 +21,17 @@ export function createInputFile(name: string, content: string | Uint8Array): Inp
 
 function createInMemoryDirectory(): PrivateDirectory {
   const contentByName = new Map<string, Uint8Array>();
+
+  function getContent(name: string): Uint8Array {
+    const content = contentByName.get(name);
+    if (!content) throw new Error(`File not found: name=${name}`);
+    return content;
+  }
+
   return {
     listFileNames: () => [...contentByName.keys()],
-    async readFile(name) {
-      const content = contentByName.get(name);
-      if (!content) throw new Error(`File not found: name=${name}`);
-      return content;
-    },
+    readText: (name) => new TextDecoder().decode(getContent(name)),
+    readBytes: async (name) => getContent(name),
     async writeFile(name, content) {
       contentByName.set(name, content);
     },
@@ -62,7 +66,6 @@ export function createFakeFileStore(): FakeFileStore {
     },
     async saveFile(file) {
       savedFiles.push(file);
-      cachedFileNames.add(file.name);
       return true;
     },
     deleteCachedFiles: () => cachedFileNames.clear(),

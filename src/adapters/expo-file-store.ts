@@ -1,10 +1,11 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileStore, OutputFile, PrivateDirectory } from '../ports/file-store';
+import type { FileContent, FileStore, PrivateDirectory } from '../ports/file-store';
 
-/** `plugins/with-ios-backup-exclusion.js` excludes this directory from iCloud Backup by name. */
+/** `plugins/backup-exclusion.swift` excludes this directory from iCloud Backup by name. */
 const SNAPSHOT_DIRECTORY_NAME = 'snapshots';
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** expo-document-picker copies each picked file to this directory in the cache. */
@@ -12,14 +13,35 @@ const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 /** `Directory.pickDirectoryAsync` rejects with the first on Android and the second on iOS. */
 const CANCELLATION_ERROR_CODES: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
-async function overwriteFile(file: File, content: OutputFile['content']): Promise<File> {
-  file.create({ intermediates: true, overwrite: true });
-  await file.write(content);
-  return file;
+async function calculateDigest(content: FileContent): Promise<string> {
+  const bytes = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, content));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-function writeCachedFile({ name, content }: OutputFile): Promise<File> {
-  return overwriteFile(new File(Paths.cache, EXPORT_DIRECTORY_NAME, name), content);
+/**
+ * Reads `file` back, because Android's `write` resolves after a partial write to a full disk.
+ * Deletes `file` after a failure.
+ */
+async function writeVerifiedFile(file: File, content: FileContent): Promise<void> {
+  try {
+    await file.write(content);
+    if ((await file.digest('SHA-256')) !== (await calculateDigest(content))) {
+      throw new Error(`File differs from the written content: uri=${file.uri}`);
+    }
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+}
+
+async function overwriteFile(file: File, content: FileContent): Promise<void> {
+  file.create({ intermediates: true, overwrite: true });
+  await writeVerifiedFile(file, content);
+}
+
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
 }
 
 /** Resolves to `null` when the user cancels. */
@@ -43,9 +65,11 @@ const snapshotDirectory: PrivateDirectory = {
     const directory = new Directory(Paths.document, SNAPSHOT_DIRECTORY_NAME);
     return directory.exists ? directory.list().map((file) => file.name) : [];
   },
-  readFile: (name) => getSnapshotFile(name).bytes(),
+  readText: (name) => getSnapshotFile(name).textSync(),
+  readBytes: (name) => getSnapshotFile(name).bytes(),
   async writeFile(name, content) {
-    const temporaryFile = await overwriteFile(getSnapshotFile(`${name}.tmp`), content);
+    const temporaryFile = getSnapshotFile(`${name}.tmp`);
+    await overwriteFile(temporaryFile, content);
     await temporaryFile.move(getSnapshotFile(name), { overwrite: true });
   },
   deleteFile: (name) => getSnapshotFile(name).delete(),
@@ -53,6 +77,8 @@ const snapshotDirectory: PrivateDirectory = {
 
 export const expoFileStore: FileStore = {
   async pickFile() {
+    // Deletes the copy of an earlier file that was refused without being read.
+    deleteCacheDirectory(PICKER_DIRECTORY_NAME);
     const { assets } = await getDocumentAsync({ type: '*/*' });
     const asset = assets?.[0];
     if (!asset) return null;
@@ -65,28 +91,23 @@ export const expoFileStore: FileStore = {
     };
   },
 
-  async shareFile(file) {
-    const cachedFile = await writeCachedFile(file);
-    await shareAsync(cachedFile.uri, { mimeType: file.mimeType });
+  async shareFile({ name, mimeType, content }) {
+    // The copy stays, because the receiving app can read it after the share sheet closes.
+    const cachedFile = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
+    await overwriteFile(cachedFile, content);
+    await shareAsync(cachedFile.uri, { mimeType });
   },
 
-  async saveFile(file) {
+  async saveFile({ name, mimeType, content }) {
     const directory = await pickDirectory();
     if (!directory) return false;
-    const cachedFile = await writeCachedFile(file);
-    const savedFile = directory.createFile(file.name, file.mimeType);
-    await savedFile.write(file.content);
-    if ((await savedFile.digest('MD5')) !== (await cachedFile.digest('MD5'))) {
-      throw new Error(`Saved file differs from its source: uri=${savedFile.uri}`);
-    }
+    await writeVerifiedFile(directory.createFile(name, mimeType), content);
     return true;
   },
 
   deleteCachedFiles() {
-    for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
-    }
+    deleteCacheDirectory(EXPORT_DIRECTORY_NAME);
+    deleteCacheDirectory(PICKER_DIRECTORY_NAME);
   },
 
   snapshotDirectory,

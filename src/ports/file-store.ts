@@ -5,14 +5,18 @@ export type InputFile = {
   readBytes: () => Promise<Uint8Array>;
 };
 
-export type OutputFile = { name: string; mimeType: string; content: string | Uint8Array };
+export type FileContent = Uint8Array<ArrayBuffer>;
+
+export type OutputFile = { name: string; mimeType: string; content: FileContent };
 
 /** A persistent directory that only the app can access. */
 export type PrivateDirectory = {
   listFileNames: () => string[];
-  readFile: (name: string) => Promise<Uint8Array>;
+  /** Blocks the thread, so use it only for small files. */
+  readText: (name: string) => string;
+  readBytes: (name: string) => Promise<Uint8Array>;
   /** Atomic: after a failure or a crash, `name` never refers to a part of `content`. */
-  writeFile: (name: string, content: Uint8Array) => Promise<void>;
+  writeFile: (name: string, content: FileContent) => Promise<void>;
   deleteFile: (name: string) => void;
 };
 
@@ -26,7 +30,7 @@ export type FileStore = {
    * to `false` when the user cancels.
    */
   saveFile: (file: OutputFile) => Promise<boolean>;
-  /** Deletes the copies that `pickFile`, `shareFile` and `saveFile` leave in the cache. */
+  /** Deletes the copies that `pickFile` and `shareFile` leave in the cache. */
   deleteCachedFiles: () => void;
   snapshotDirectory: PrivateDirectory;
 };

@@ -7,7 +7,7 @@ import type { ServiceContext } from './service-context';
 export async function deleteAllData(context: ServiceContext): Promise<void> {
   const { database, fileStore } = context;
   fileStore.deleteCachedFiles();
-  await deleteAllSnapshots(context);
+  deleteAllSnapshots(context);
   // Deleting rows needs free storage for the write-ahead log, so the files are deleted first.
   database.transaction(() => resetDatabase(database));
   await resetNotifications(context);

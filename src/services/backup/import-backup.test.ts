@@ -6,6 +6,7 @@ import {
 } from '../../../test/backups';
 import { addParty, createTestContext, findTask } from '../../../test/factories';
 import { selectTasks } from '../../database/task-queries';
+import { runMaintenance } from '../maintenance';
 import { reconcileNotifications } from '../notifications/reconcile-notifications';
 import { getSettings } from '../settings';
 import { importBackup, readBackupFile } from './import-backup';
@@ -37,7 +38,7 @@ describe('importBackup', () => {
     addParty(context);
     await importBackup(context, buildBackup());
 
-    const [snapshot] = await listSnapshots(context);
+    const [snapshot] = listSnapshots(context);
     await restoreSnapshot(context, snapshot);
 
     expect(listPartyNames(context)).toEqual(['Ajanta Hardware']);
@@ -72,6 +73,15 @@ describe('importBackup', () => {
     expect(findTask(context, party, 'GSTR3B 2029-06').dueDate).toBe('2029-07-20');
   });
 
+  it('adds a task that fell due between the export and the import', async () => {
+    const context = await createTestContext('2028-08-05T10:00');
+    const party = buildBackupParty();
+
+    await importBackup(context, buildBackup({ parties: [party] }));
+
+    expect(findTask(context, party, 'GSTR3B 2028-05').status).toBe('PENDING');
+  });
+
   it('does not regenerate a pruned task as pending', async () => {
     const context = await createTestContext();
     const party = buildBackupParty({
@@ -90,6 +100,26 @@ describe('importBackup', () => {
     await importBackup(context, buildBackup());
 
     expect(selectTasks(context.database, [oldTask.id])).toEqual([]);
+  });
+
+  it('leaves the schema unchanged', async () => {
+    const context = await createTestContext();
+    const schemaQuery = 'select sql from sqlite_schema order by name';
+    const expectedSchema = context.sqlite.selectRows(schemaQuery, []);
+
+    await importBackup(context, buildBackup());
+
+    expect(context.sqlite.selectRows(schemaQuery, [])).toEqual(expectedSchema);
+  });
+
+  it('leaves no old notification when maintenance runs during the import', async () => {
+    const context = await createTestContext();
+    addParty(context, { name: 'Ajanta Hardware' });
+
+    await Promise.all([importBackup(context, buildBackup()), runMaintenance(context)]);
+
+    const requests = await context.notificationScheduler.listRequests();
+    expect(requests.filter(({ body }) => body.includes('Ajanta Hardware'))).toEqual([]);
   });
 
   it("leaves exactly the backup's notifications", async () => {

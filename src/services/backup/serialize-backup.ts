@@ -37,7 +37,7 @@ function listJsonFragments(context: ServiceContext): string[] {
 }
 
 /** Joining the fragments first would double the memory: one Hindi name makes the string UTF-16. */
-function encodeFragments(fragments: string[]): Uint8Array {
+function encodeFragments(fragments: string[]): Uint8Array<ArrayBuffer> {
   const encoder = new TextEncoder();
   const encodedFragments = fragments.map((fragment) => encoder.encode(fragment));
   const bytes = new Uint8Array(sumBy(encodedFragments, (fragment) => fragment.length));
@@ -50,6 +50,6 @@ function encodeFragments(fragments: string[]): Uint8Array {
 }
 
 /** Returns all data as a `Backup` in UTF-8 JSON, without loading any task row into JavaScript. */
-export function serializeBackup(context: ServiceContext): Uint8Array {
+export function serializeBackup(context: ServiceContext): Uint8Array<ArrayBuffer> {
   return encodeFragments(context.database.transaction(() => listJsonFragments(context)));
 }

@@ -15,12 +15,12 @@ async function createContextWithFiveSnapshots() {
   return context;
 }
 
-async function listSnapshotIds(context) {
-  return (await listSnapshots(context)).map(({ id }) => id);
+function listSnapshotIds(context) {
+  return listSnapshots(context).map(({ id }) => id);
 }
 
 async function restoreSnapshotById(context, snapshotId) {
-  const snapshots = await listSnapshots(context);
+  const snapshots = listSnapshots(context);
   await restoreSnapshot(
     context,
     snapshots.find(({ id }) => id === snapshotId),
@@ -33,8 +33,26 @@ describe('saveSnapshot', () => {
 
     await saveSnapshot(context, 'AUTO_PRUNE');
 
-    expect(await listSnapshotIds(context)).toEqual([6, 5, 4, 3, 2]);
+    expect(listSnapshotIds(context)).toEqual([6, 5, 4, 3, 2]);
+  });
+
+  it('deletes both files of an evicted snapshot', async () => {
+    const context = await createContextWithFiveSnapshots();
+
+    await saveSnapshot(context, 'AUTO_PRUNE');
+
     expect(context.fileStore.snapshotDirectory.listFileNames()).toHaveLength(10);
+  });
+
+  it('includes a change that commits while its files are written', async () => {
+    const context = await createTestContext();
+    const pendingSave = saveSnapshot(context, 'BACKUP_IMPORT');
+    addParty(context, { name: 'A' });
+    await pendingSave;
+
+    await restoreSnapshotById(context, 1);
+
+    expect(listPartyNames(context)).toEqual(['A']);
   });
 
   it('keeps the new snapshot after the clock is set back', async () => {
@@ -43,7 +61,7 @@ describe('saveSnapshot', () => {
 
     await saveSnapshot(context, 'AUTO_PRUNE');
 
-    expect((await listSnapshots(context))[0].reason).toBe('AUTO_PRUNE');
+    expect(listSnapshots(context)[0].reason).toBe('AUTO_PRUNE');
   });
 
   it('leaves the list unchanged when the backup file cannot be written', async () => {
@@ -54,7 +72,7 @@ describe('saveSnapshot', () => {
 
     await expect(saveSnapshot(context, 'AUTO_PRUNE')).rejects.toThrow('ENOSPC');
 
-    expect(await listSnapshotIds(context)).toEqual([5, 4, 3, 2, 1]);
+    expect(listSnapshotIds(context)).toEqual([5, 4, 3, 2, 1]);
   });
 
   it('deletes a file that an interrupted write left', async () => {
@@ -77,7 +95,7 @@ describe('listSnapshots', () => {
     const context = await createTestContext();
     await context.fileStore.snapshotDirectory.writeFile(fileName, Buffer.from(content));
 
-    expect(await listSnapshots(context)).toEqual([]);
+    expect(listSnapshots(context)).toEqual([]);
   });
 });
 
@@ -106,7 +124,7 @@ describe('restoreSnapshot', () => {
 
     await expect(restoreSnapshotById(context, 1)).rejects.toThrow();
 
-    expect(await listSnapshotIds(context)).toContain(1);
+    expect(listSnapshotIds(context)).toContain(1);
   });
 
   it('restores the export status that an import reset', async () => {

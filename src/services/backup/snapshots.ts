@@ -1,5 +1,6 @@
 import { difference, isJSON, orderBy, pick } from 'es-toolkit';
 
+import { selectChangeCount } from '../../database/backup-queries';
 import { parseBackup } from '../../domain/backup/parse-backup';
 import {
   MAX_SNAPSHOT_COUNT,
@@ -26,41 +27,46 @@ function getBackupFileName({ id }: Snapshot): string {
 }
 
 /** Lists the snapshots, newest first. Skips a metadata file that a power loss truncated. */
-export async function listSnapshots({ fileStore }: ServiceContext): Promise<Snapshot[]> {
+export function listSnapshots({ fileStore }: ServiceContext): Snapshot[] {
   const directory = fileStore.snapshotDirectory;
-  const fileNames = directory.listFileNames().filter((name) => name.endsWith(METADATA_FILE_SUFFIX));
-  const contents = await Promise.all(fileNames.map((name) => directory.readFile(name)));
-  const snapshots = contents
-    .map((bytes) => new TextDecoder().decode(bytes))
+  const snapshots = directory
+    .listFileNames()
+    .filter((name) => name.endsWith(METADATA_FILE_SUFFIX))
+    .map((name) => directory.readText(name))
     .filter(isJSON)
     .map((json): Snapshot => JSON.parse(json));
   return orderBy(snapshots, ['id'], ['desc']);
 }
 
+/** Repeats when a change commits while the files are written, so the snapshot omits none. */
 async function writeSnapshot(
   context: ServiceContext,
   reason: SnapshotReason,
-  deletedPartyName?: string,
+  deletedPartyName: string | null = null,
 ): Promise<void> {
   const directory = context.fileStore.snapshotDirectory;
-  const [newestSnapshot] = await listSnapshots(context);
-  const snapshot: Snapshot = {
-    id: (newestSnapshot?.id ?? 0) + 1,
-    reason,
-    deletedPartyName: deletedPartyName ?? null,
-    createdAt: getCurrentInstant(context),
-    recordCounts: countRecords(context),
-    exportStatus: pick(getSettings(context), ['lastExportedAt', 'firstUnexportedChangeAt']),
-  };
-  const metadata = new TextEncoder().encode(JSON.stringify(snapshot));
-  await directory.writeFile(getBackupFileName(snapshot), serializeBackup(context));
-  await directory.writeFile(getMetadataFileName(snapshot), metadata);
+  const id = (listSnapshots(context)[0]?.id ?? 0) + 1;
+  let changeCount: number | undefined;
+  do {
+    changeCount = selectChangeCount(context.database);
+    const snapshot: Snapshot = {
+      id,
+      reason,
+      deletedPartyName,
+      createdAt: getCurrentInstant(context),
+      recordCounts: countRecords(context),
+      exportStatus: pick(getSettings(context), ['lastExportedAt', 'firstUnexportedChangeAt']),
+    };
+    const metadata = new TextEncoder().encode(JSON.stringify(snapshot));
+    await directory.writeFile(getBackupFileName(snapshot), serializeBackup(context));
+    await directory.writeFile(getMetadataFileName(snapshot), metadata);
+  } while (selectChangeCount(context.database) !== changeCount);
 }
 
 /** Keeps the newest `retainedCount` snapshots. Also deletes files left by an interrupted write. */
-async function evictSnapshots(context: ServiceContext, retainedCount: number): Promise<void> {
+function evictSnapshots(context: ServiceContext, retainedCount: number): void {
   const directory = context.fileStore.snapshotDirectory;
-  const snapshots = await listSnapshots(context);
+  const snapshots = listSnapshots(context);
   for (const snapshot of snapshots.slice(retainedCount)) {
     directory.deleteFile(getMetadataFileName(snapshot));
   }
@@ -79,7 +85,7 @@ export async function saveSnapshot(
   deletedPartyName?: string,
 ): Promise<void> {
   await writeSnapshot(context, reason, deletedPartyName);
-  await evictSnapshots(context, MAX_SNAPSHOT_COUNT);
+  evictSnapshots(context, MAX_SNAPSHOT_COUNT);
 }
 
 export async function restoreSnapshot(
@@ -89,7 +95,7 @@ export async function restoreSnapshot(
 ): Promise<void> {
   const directory = context.fileStore.snapshotDirectory;
   const backup = await parseBackup(
-    await directory.readFile(getBackupFileName(snapshot)),
+    await directory.readBytes(getBackupFileName(snapshot)),
     onProgress,
   );
   const { lastExportedAt, firstUnexportedChangeAt } = snapshot.exportStatus;
@@ -101,9 +107,9 @@ export async function restoreSnapshot(
     firstUnexportedChangeAt: firstUnexportedChangeAt ?? getCurrentInstant(context),
   });
   // Eviction follows the commit, so that a failed restore of the oldest snapshot can be retried.
-  await evictSnapshots(context, MAX_SNAPSHOT_COUNT);
+  evictSnapshots(context, MAX_SNAPSHOT_COUNT);
 }
 
-export function deleteAllSnapshots(context: ServiceContext): Promise<void> {
-  return evictSnapshots(context, 0);
+export function deleteAllSnapshots(context: ServiceContext): void {
+  evictSnapshots(context, 0);
 }

@@ -34,7 +34,7 @@ describe('deleteParty', () => {
 
     await deleteParty(context, addParty(context).id);
 
-    expect(await listSnapshots(context)).toMatchObject([
+    expect(listSnapshots(context)).toMatchObject([
       { deletedPartyName: 'Ajanta Hardware', recordCounts: { partyCount: 1 } },
     ]);
   });

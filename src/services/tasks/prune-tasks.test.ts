@@ -114,7 +114,7 @@ describe('enableAutoPrune', () => {
     const { context, party } = await setUpFiledTask();
     await enableAutoPrune(context);
 
-    const [snapshot] = await listSnapshots(context);
+    const [snapshot] = listSnapshots(context);
     await restoreSnapshot(context, snapshot);
 
     expect(findTask(context, party, 'GSTR1 2027-04').arn).toBe('AA2705270000001');
