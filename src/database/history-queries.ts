@@ -9,7 +9,7 @@ import {
 } from '../domain/tasks/history';
 import type { Database } from './database';
 import { parties, tasks } from './schema';
-import { matchesPartySearch } from './sql-expressions';
+import { matchesPartySearch, partyNameOrder } from './sql-expressions';
 
 /** With more matches than this, scanning from the newest entry fills a page sooner than sorting. */
 const MAX_SORTED_MATCH_COUNT = 5000;
@@ -34,7 +34,7 @@ function buildSearchCondition(database: Database, searchText: string): SQL | und
     : sql`${tasks.id} in (${matchingTaskIds})`;
 }
 
-/** Returns the newest entries first. */
+/** Returns the newest entries first, and those of one batch by party name. */
 export function selectHistoryEntries(
   database: Database,
   searchText: string,
@@ -52,7 +52,7 @@ export function selectHistoryEntries(
     .from(tasks)
     .innerJoin(parties, eq(parties.id, tasks.partyId))
     .where(and(isNotNull(tasks.completedAt), buildSearchCondition(database, searchText)))
-    .orderBy(desc(tasks.completedAt), desc(tasks.id))
+    .orderBy(desc(tasks.completedAt), partyNameOrder, desc(tasks.id))
     .limit(limit)
     .offset(offset)
     .all();

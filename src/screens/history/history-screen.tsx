@@ -1,13 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import { debounce } from 'es-toolkit';
 import { router, useScrollToTop } from 'expo-router';
-import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/buttons/icon-button';
 import { Banner } from '../../components/display/banner';
-import { SearchField } from '../../components/inputs/search-field';
+import { DebouncedSearchField } from '../../components/inputs/debounced-search-field';
 import { AppList } from '../../components/layout/app-list';
 import { Screen } from '../../components/layout/screen';
+import { useScrollDivider } from '../../components/layout/use-scroll-divider';
 import { TabHeader } from '../../components/navigation/headers';
 import { ProgressDialog } from '../../components/overlays/progress-dialog';
 import { useHistoryDay, useHistoryEntries } from '../../query-hooks/history';
@@ -20,6 +22,8 @@ import { spacing } from '../../theme/tokens';
 import { HistoryEmptyState } from './history-empty-state';
 import { buildHistoryItems, type HistoryItem } from './history-items';
 import { HistoryRow } from './history-row';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 function ExportButton(): ReactNode {
   const exportHistory = useExportHistory();
@@ -55,12 +59,17 @@ export function HistoryScreen(): ReactNode {
   const today = useToday();
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
-  const { rows: entries, loadNextPage } = useHistoryEntries(deferredSearchText);
-  const oldestDay = useHistoryDay(deferredSearchText, entries?.at(-1)?.completionDate);
+  const { rows: entries, loadNextPage } = useHistoryEntries(searchText);
+  const oldestDay = useHistoryDay(searchText, entries?.at(-1)?.completionDate);
   const items = useMemo(() => buildHistoryItems(entries ?? [], oldestDay), [entries, oldestDay]);
   const { mutate: reopenTasks } = useReopenTasks();
-  const hasSearchText = deferredSearchText.trim() !== '';
+  // The second press of a double tap would reach the row that has replaced the reopened one.
+  const debouncedReopenTasks = useMemo(
+    () => debounce(reopenTasks, DOUBLE_TAP_INTERVAL_MS, { edges: ['leading'] }),
+    [reopenTasks],
+  );
+  const { divider, onScroll } = useScrollDivider();
+  const hasSearchText = searchText.trim() !== '';
   useScrollToTop(listRef);
 
   function changeSearchText(text: string): void {
@@ -74,20 +83,24 @@ export function HistoryScreen(): ReactNode {
         {(hasSearchText || items.length > 0) && <ExportButton />}
       </TabHeader>
       <View style={styles.search}>
-        <SearchField
+        <DebouncedSearchField
           placeholder="Search party or return"
           value={searchText}
           onChangeText={changeSearchText}
         />
       </View>
+      {divider}
       <AppList
         ref={listRef}
         testID="history-list"
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
-        renderItem={({ item }) => <HistoryRow item={item} today={today} onReopen={reopenTasks} />}
+        renderItem={({ item }) => (
+          <HistoryRow item={item} today={today} onReopen={debouncedReopenTasks} />
+        )}
         onEndReached={loadNextPage}
+        onScroll={onScroll}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         ListHeaderComponent={AutoPruneNotice}
