@@ -19,3 +19,21 @@ test('a long press selects a return', async ({ page }) => {
 
   await expect(page.getByRole('checkbox', { name: /^Annapurna Sweets/ })).toBeChecked();
 });
+
+test('a tapped briefing scrolls to the returns due today', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await openScenario(page, 'practice', '/?view=date&notificationId=briefing');
+
+  await expect(page.getByText('Kaveri Medicals')).toBeInViewport();
+});
+
+test('a bulk edit scrolls back to the meter', async ({ page }) => {
+  await openScenario(page, 'practice', '/?view=date');
+  await clickControl(page, 'Select');
+  await clickControl(page, /^Warli Furniture/, 'checkbox');
+
+  await clickControl(page, 'Mark 1 done');
+
+  await expect(page.getByText('38 of 50')).toBeInViewport();
+});

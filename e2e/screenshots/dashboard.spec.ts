@@ -38,6 +38,8 @@ test('By date: selection', async ({ page }) => {
   await captureState(page, 'by-date-list');
 
   await clickControl(page, 'Select');
+  await captureState(page, 'by-date-empty-selection');
+
   await clickControl(page, /^Deccan Auto Parts/, 'checkbox');
   await clickControl(page, /^Indigo Looms/, 'checkbox');
   await clickControl(page, /^Kaveri Medicals/, 'checkbox');
@@ -47,6 +49,11 @@ test('By date: selection', async ({ page }) => {
   await captureState(page, 'by-date-actions');
 
   await clickControl(page, 'Close sheet');
+  await clickControl(page, 'Search');
+  await page.getByRole('searchbox').fill('ka');
+  await captureState(page, 'by-date-selection-search');
+
+  await clickControl(page, 'Cancel search');
   await clickControl(page, 'Mark 3 done');
   await captureState(page, 'by-date-bulk-result');
 });

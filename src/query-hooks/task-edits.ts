@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import { showToast, type ToastAction } from '../components/overlays/toast';
@@ -40,7 +41,7 @@ function formatSubject(tasks: Task[]): string {
 
 /** Runs a task edit and shows a toast with one Undo for all of its tasks. `isPending` covers both. */
 export function useUndoableTaskEdit<Input>(
-  service: (context: ServiceContext, input: Input) => TaskEditResult,
+  service: (context: ServiceContext, input: Input) => TaskEditResult | Promise<TaskEditResult>,
   { formatMessage, listExtraActions, ...options }: UndoableEditOptions<Input>,
 ): ServiceMutation<Input> {
   const undo = useServiceMutation(undoTaskEdit, { isLongRunning: options.isLongRunning });
@@ -60,9 +61,27 @@ export function useUndoableTaskEdit<Input>(
   return { mutate: edit.mutate, isPending: edit.isPending || undo.isPending };
 }
 
-export function useCompleteTasks(options?: TaskEditOptions<TaskId[]>): ServiceMutation<TaskId[]> {
+type CompletionOptions = TaskEditOptions<TaskId[]> & {
+  /** The time between the commit and the refetch that removes the tasks from their lists. */
+  refetchDelayMs?: number;
+};
+
+export function useCompleteTasks({
+  refetchDelayMs,
+  ...options
+}: CompletionOptions = {}): ServiceMutation<TaskId[]> {
   const context = useAppContext();
-  return useUndoableTaskEdit(completeTasks, {
+
+  async function commitCompletion(
+    serviceContext: ServiceContext,
+    taskIds: TaskId[],
+  ): Promise<TaskEditResult> {
+    const result = completeTasks(serviceContext, taskIds);
+    if (refetchDelayMs) await delay(refetchDelayMs);
+    return result;
+  }
+
+  return useUndoableTaskEdit(commitCompletion, {
     ...options,
     formatMessage: (subject) => `${subject} marked done`,
     listExtraActions: ([task, ...otherTasks]) =>

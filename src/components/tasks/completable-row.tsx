@@ -1,5 +1,6 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -10,14 +11,13 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { TaskId } from '../../domain/tasks/task';
+import { useCompleteTasks } from '../../query-hooks/task-edits';
 import { Touchable } from '../buttons/touchable';
 import { Icon } from '../display/icon';
 import { ListRow, type ListRowProps } from '../layout/list-row';
 
 const COLLAPSE_DELAY_MS = 150;
 const COLLAPSE_DURATION_MS = 140;
-/** A successful write removes the row within this time. After a failed write, the row reappears. */
-const RESTORE_DELAY_MS = 800;
 
 /** With reduced motion, the value jumps to `targetValue` after the same delay. */
 function animateCollapse(targetValue: number): number {
@@ -30,33 +30,31 @@ type Props = Omit<ListRowProps, 'leadingControl'> & {
   taskId: TaskId;
   /** Identifies the task in the accessible name of the checkbox. */
   taskName: string;
-  onComplete: (taskId: TaskId) => void;
 };
 
-/** A row whose checkbox fills, collapses the row and then calls `onComplete`. */
-export function CompletableRow({ taskId, taskName, onComplete, ...rowProps }: Props): ReactNode {
-  // An id instead of a boolean, because FlashList reuses this instance for other tasks.
-  const [checkedTaskId, setCheckedTaskId] = useState<TaskId | null>(null);
-  const isChecked = checkedTaskId === taskId;
+/**
+ * A row whose checkbox completes the task. The row stays checked and collapsed until the mutation
+ * settles: after a success the list has removed it by then, and after a failure it reappears.
+ */
+export function CompletableRow({ taskId, taskName, ...rowProps }: Props): ReactNode {
+  const completion = useCompleteTasks({
+    isLongRunning: true,
+    refetchDelayMs: COLLAPSE_DELAY_MS + COLLAPSE_DURATION_MS,
+  });
+  // Resets when the list reuses this instance for another task.
+  const [isPressed, setIsPressed] = useRecyclingState(false, [taskId]);
+  const isChecked = isPressed && completion.isPending;
   const rowHeight = useSharedValue(0);
   const collapseStyle = useAnimatedStyle(() => ({
     opacity: isChecked ? animateCollapse(0) : 1,
     marginBottom: isChecked ? animateCollapse(-rowHeight.get()) : 0,
   }));
 
-  function restoreRow(): void {
-    setCheckedTaskId((currentTaskId) => (currentTaskId === taskId ? null : currentTaskId));
-  }
-
-  function startCompletion(): void {
+  function completeTask(): void {
     if (isChecked) return;
-    setCheckedTaskId(taskId);
+    completion.mutate([taskId]);
+    setIsPressed(true, /* skipParentLayout */ true);
     void impactAsync(ImpactFeedbackStyle.Light);
-    // Never cancelled: the task must be completed even if the row unmounts during the animation.
-    setTimeout(() => {
-      onComplete(taskId);
-      setTimeout(restoreRow, RESTORE_DELAY_MS);
-    }, COLLAPSE_DELAY_MS + COLLAPSE_DURATION_MS);
   }
 
   const checkbox = (
@@ -64,7 +62,7 @@ export function CompletableRow({ taskId, taskName, onComplete, ...rowProps }: Pr
       role="checkbox"
       aria-label={`Mark ${taskName} done`}
       aria-checked={isChecked}
-      onPress={startCompletion}
+      onPress={completeTask}
       style={styles.checkbox}
     >
       {isChecked ? (

@@ -13,7 +13,7 @@ export type DueTask = ReturnKey &
   Pick<Task, 'id' | 'partyId' | 'statutoryDueDate' | 'workflowStatus' | 'documentsRequestedAt'> & {
     partyName: string;
     gstin: string | null;
-    /** The pending return that the portal requires first. */
+    /** The pending return that the portal requires first, from its statutory due date on. */
     blockingReturn: ReturnKey | null;
   };
 

@@ -1,12 +1,12 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppList } from '../../components/layout/app-list';
-import type { TaskId } from '../../domain/tasks/task';
-import { useCompleteTasks } from '../../query-hooks/task-edits';
+import { useScrollDivider } from '../../components/layout/use-scroll-divider';
 import type { Dashboard } from '../../services/dashboard/load-dashboard';
 import { spacing } from '../../theme/tokens';
 import type { DashboardItem } from './dashboard-item';
+import { DashboardPrompts } from './dashboard-prompts';
 import { DueDateListRow } from './due-date-list/due-date-list-row';
 import { FilterBar } from './due-date-list/filter-bar';
 import { NoDueTasksState } from './empty-states/no-due-tasks-state';
@@ -39,14 +39,17 @@ function ListHeader({ dashboard, state }: Props): ReactNode {
         <ViewSwitcher
           view={view}
           onChange={state.changeView}
-          onOpenSearch={isSearching ? undefined : () => state.changeSearchText('')}
+          onOpenSearch={
+            isSearching || selection.isActive ? undefined : () => state.changeSearchText('')
+          }
         />
       )}
+      {!isSearching && view === 'party' && <DashboardPrompts />}
       {hasActiveParties && view === 'date' && (
         <FilterBar
           filterOptions={dueDateList.filterOptions}
           today={today}
-          onChange={dueDateList.setFilterOptions}
+          onChange={state.changeFilterOptions}
           onStartSelection={isSelectable ? selection.startSelection : undefined}
         />
       )}
@@ -55,7 +58,7 @@ function ListHeader({ dashboard, state }: Props): ReactNode {
 }
 
 function ListEmptyState({ dashboard: { partyCounts, treeParties }, state }: Props): ReactNode {
-  const { filterOptions, setFilterOptions, isLoading } = state.dueDateList;
+  const { filterOptions, isLoading } = state.dueDateList;
   if (partyCounts.ALL === 0) return <NoPartiesState />;
   if (partyCounts.ACTIVE === 0) return <NoActivePartiesState />;
   if (treeParties.length === 0) {
@@ -66,7 +69,8 @@ function ListEmptyState({ dashboard: { partyCounts, treeParties }, state }: Prop
     <NoDueTasksState
       filterOptions={filterOptions}
       today={state.today}
-      onChange={setFilterOptions}
+      searchText={state.searchText?.trim()}
+      onChange={state.changeFilterOptions}
     />
   );
 }
@@ -74,43 +78,48 @@ function ListEmptyState({ dashboard: { partyCounts, treeParties }, state }: Prop
 export function DashboardList({ dashboard, state }: Props): ReactNode {
   const { listRef, today, view, partyTree, dueDateList, selection } = state;
   const items: DashboardItem[] = view === 'party' ? partyTree.items : dueDateList.items;
-  const { mutate: completeTasks } = useCompleteTasks();
-  const completeTask = useCallback((taskId: TaskId) => completeTasks([taskId]), [completeTasks]);
+  const { setExpansion } = partyTree;
+  const { loadNextGroupPage } = dueDateList;
+  const { divider, onScroll } = useScrollDivider();
+  // A tapped briefing opens the date view, where the prompts must not displace the due tasks.
+  const hasFooterPrompts = view === 'date' && state.searchText === null;
 
-  function renderItem({ item }: { item: DashboardItem }): ReactElement {
-    return item.view === 'party' ? (
-      <PartyTreeRow
-        item={item}
-        today={today}
-        onExpand={partyTree.setExpansion}
-        onComplete={completeTask}
-      />
-    ) : (
-      <DueDateListRow
-        item={item}
-        today={today}
-        selection={selection}
-        onLoadNextPage={dueDateList.loadNextGroupPage}
-        onComplete={completeTask}
-      />
-    );
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: DashboardItem }) =>
+      item.view === 'party' ? (
+        <PartyTreeRow item={item} today={today} onExpand={setExpansion} />
+      ) : (
+        <DueDateListRow
+          item={item}
+          today={today}
+          selection={selection}
+          onLoadNextPage={loadNextGroupPage}
+        />
+      ),
+    [loadNextGroupPage, selection, setExpansion, today],
+  );
 
   return (
-    <AppList
-      ref={listRef}
-      testID="dashboard-list"
-      data={items}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
-      renderItem={renderItem}
-      onEndReached={view === 'party' ? partyTree.loadNextPage : undefined}
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, items.length > 0 && styles.toastClearance]}
-      ListHeaderComponent={<ListHeader dashboard={dashboard} state={state} />}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={<ListEmptyState dashboard={dashboard} state={state} />}
-    />
+    <>
+      {divider}
+      <AppList
+        ref={listRef}
+        testID="dashboard-list"
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        renderItem={renderItem}
+        onEndReached={view === 'party' ? partyTree.loadNextPage : undefined}
+        onScroll={onScroll}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, items.length > 0 && styles.toastClearance]}
+        ListHeaderComponent={<ListHeader dashboard={dashboard} state={state} />}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={<ListEmptyState dashboard={dashboard} state={state} />}
+        ListFooterComponent={hasFooterPrompts ? <DashboardPrompts /> : null}
+        ListFooterComponentStyle={styles.footer}
+      />
+    </>
   );
 }
 
@@ -118,4 +127,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   toastClearance: { paddingBottom: TOAST_CLEARANCE },
   header: { gap: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.lg },
 });

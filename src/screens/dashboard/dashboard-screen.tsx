@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Screen } from '../../components/layout/screen';
 import { ProgressDialog } from '../../components/overlays/progress-dialog';
 import { toIsoMonth, type IsoDate } from '../../domain/calendar/dates';
-import type { MonthSummary } from '../../domain/dashboard/month-summary';
 import { useToday } from '../../query-hooks/today';
 import { DashboardList } from './dashboard-list';
 import { ForceCheckButton } from './header/force-check-button';
@@ -13,45 +12,40 @@ import { SearchHeader } from './header/search-header';
 import { SirenButton } from './header/siren-button';
 import { SelectionBar } from './selection/selection-bar';
 import { SelectionHeader } from './selection/selection-header';
-import { useBulkEdits, type BulkEdits } from './selection/use-bulk-edits';
-import { useDashboardState, type DashboardState } from './use-dashboard-state';
+import { useBulkEdits } from './selection/use-bulk-edits';
+import { useDashboardState, type DashboardParams } from './use-dashboard-state';
 
-type HeaderProps = { summary: MonthSummary; state: DashboardState; bulkEdits: BulkEdits };
+type ContentProps = { today: IsoDate; params: DashboardParams };
 
-function DashboardHeader({ summary, state, bulkEdits }: HeaderProps): ReactNode {
-  if (state.selection.isActive) {
-    return <SelectionHeader selection={state.selection} bulkEdits={bulkEdits} />;
-  }
-  if (state.searchText !== null) {
-    return (
-      <SearchHeader
-        searchText={state.searchText}
-        onChange={state.changeSearchText}
-        onClose={() => state.changeSearchText(null)}
-      />
-    );
-  }
-  return (
-    <MonthHeader month={toIsoMonth(state.today)}>
-      <ForceCheckButton onStart={state.partyTree.refreshOrder} />
-      <SirenButton
-        urgentCount={summary.overdueCount + summary.dueTodayCount}
-        onPress={state.showDueTasks}
-      />
-    </MonthHeader>
-  );
-}
-
-function DashboardContent({ today }: { today: IsoDate }): ReactNode {
-  const state = useDashboardState(today);
-  const { selection } = state;
-  const { dashboard } = state.partyTree;
-  const bulkEdits = useBulkEdits(dashboard?.partyCounts.ACTIVE ?? 0, selection.endSelection);
+function DashboardContent({ today, params }: ContentProps): ReactNode {
+  const state = useDashboardState(today, params);
+  const { partyTree, searchText, selection } = state;
+  const { dashboard } = partyTree;
+  const bulkEdits = useBulkEdits(dashboard?.partyCounts.ACTIVE ?? 0, () => {
+    selection.endSelection();
+    // At the same offset, the next group's rows for the same parties would look like the edited ones.
+    state.scrollToTop();
+  });
   if (!dashboard) return null;
 
+  const { overdueCount, dueTodayCount } = dashboard.summary;
+  const isSearching = searchText !== null;
   return (
     <>
-      <DashboardHeader summary={dashboard.summary} state={state} bulkEdits={bulkEdits} />
+      {!selection.isActive && !isSearching && (
+        <MonthHeader month={toIsoMonth(today)}>
+          <ForceCheckButton onStart={partyTree.refreshOrder} />
+          <SirenButton urgentCount={overdueCount + dueTodayCount} onPress={state.showDueTasks} />
+        </MonthHeader>
+      )}
+      {selection.isActive && <SelectionHeader state={state} bulkEdits={bulkEdits} />}
+      {isSearching && (
+        <SearchHeader
+          searchText={searchText}
+          onChange={state.changeSearchText}
+          onClose={() => state.changeSearchText(null)}
+        />
+      )}
       <DashboardList dashboard={dashboard} state={state} />
       {selection.isActive && (
         <SelectionBar taskIds={selection.taskIds} onComplete={bulkEdits.completeTasks} />
@@ -63,11 +57,12 @@ function DashboardContent({ today }: { today: IsoDate }): ReactNode {
 
 export function DashboardScreen(): ReactNode {
   const today = useToday();
-  const { notificationId } = useLocalSearchParams();
+  const params = useLocalSearchParams<DashboardParams>();
   // A new date or a tapped briefing resets the search and the filters, which can hide due tasks.
+  const stateKey = [today, params.view, params.notificationId].join();
   return (
     <Screen>
-      <DashboardContent key={`${today} ${notificationId}`} today={today} />
+      <DashboardContent key={stateKey} today={today} params={params} />
     </Screen>
   );
 }

@@ -6,26 +6,28 @@ import type { DashboardListRef } from './dashboard-item';
 import type { DueDateItem } from './due-date-list/due-date-items';
 import type { DueDateList } from './due-date-list/use-due-date-list';
 
-/** Without `dueDate`, the target is the first group. */
+/** The first group with `dueDate`, or the first group of the list if there is none. */
 type ScrollTarget = { dueDate?: IsoDate };
 
 function findTargetIndex(items: DueDateItem[], { dueDate }: ScrollTarget): number {
-  return items.findIndex(
-    (item) => item.kind === 'GROUP_HEADER' && (!dueDate || item.group.dueDate === dueDate),
+  const index = items.findIndex(
+    (item) => item.kind === 'GROUP_HEADER' && item.group.dueDate === dueDate,
   );
+  return index === -1 ? 0 : index;
 }
 
 /** Returns a function that scrolls to a group as soon as the due date list has loaded it. */
 export function useScrollToGroup(
   listRef: DashboardListRef,
   { items, isLoading }: DueDateList,
+  initialTarget: ScrollTarget | null,
 ): (target: ScrollTarget) => void {
   const isMotionReduced = useReducedMotion();
-  const [target, setTarget] = useState<ScrollTarget | null>(null);
-  const index = target && !isLoading ? findTargetIndex(items, target) : -1;
+  const [target, setTarget] = useState(initialTarget);
+  const index = target && !isLoading ? findTargetIndex(items, target) : null;
 
   useEffect(() => {
-    if (index === -1) return;
+    if (index === null) return;
     void listRef.current
       ?.scrollToIndex({ index, animated: !isMotionReduced })
       .then(() => setTarget(null));

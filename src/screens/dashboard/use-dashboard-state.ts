@@ -1,13 +1,20 @@
-import { router, useLocalSearchParams, useScrollToTop } from 'expo-router';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 
 import { toIsoMonth, type IsoDate } from '../../domain/calendar/dates';
 import type { DashboardListRef } from './dashboard-item';
-import { useDueDateList, type DueDateList } from './due-date-list/use-due-date-list';
+import {
+  useDueDateList,
+  type DueDateList,
+  type FilterOptions,
+} from './due-date-list/use-due-date-list';
 import { useScrollPastHeader, useScrollToGroup } from './list-scrolling';
 import { usePartyTree, type PartyTree } from './party-tree/use-party-tree';
 import { useTaskSelection, type TaskSelection } from './selection/use-task-selection';
 import type { DashboardView } from './view-switcher';
+
+/** The route parameters, which set only the initial state. A tapped briefing sets both. */
+export type DashboardParams = { view?: string; notificationId?: string };
 
 export type DashboardState = {
   listRef: DashboardListRef;
@@ -20,28 +27,35 @@ export type DashboardState = {
   selection: TaskSelection;
   changeView: (view: DashboardView) => void;
   changeSearchText: (searchText: string | null) => void;
+  /** Also empties an active selection, whose tasks the new filter may exclude. */
+  changeFilterOptions: (filterOptions: FilterOptions) => void;
+  scrollToTop: () => void;
   /** Opens the unfiltered due date list at `dueDate`, by default at the earliest date. */
   showDueTasks: (dueDate?: IsoDate) => void;
 };
 
-export function useDashboardState(today: IsoDate): DashboardState {
+export function useDashboardState(today: IsoDate, params: DashboardParams): DashboardState {
   const listRef: DashboardListRef = useRef(null);
-  const view = useLocalSearchParams().view === 'date' ? 'date' : 'party';
+  const [view, setView] = useState<DashboardView>(params.view === 'date' ? 'date' : 'party');
   const [searchText, setSearchText] = useState<string | null>(null);
-  const deferredSearchText = useDeferredValue(searchText ?? '');
-  const partyTree = usePartyTree(deferredSearchText, today);
+  const partyTree = usePartyTree(searchText ?? '', today);
   const dueDateList = useDueDateList({
     currentMonth: toIsoMonth(today),
-    searchText: deferredSearchText,
+    searchText: searchText ?? '',
     isEnabled: view === 'date',
   });
-  const selection = useTaskSelection(dueDateList.groups);
-  const scrollToGroup = useScrollToGroup(listRef, dueDateList);
+  const selection = useTaskSelection();
+  const initialScrollTarget = params.notificationId ? { dueDate: today } : null;
+  const scrollToGroup = useScrollToGroup(listRef, dueDateList, initialScrollTarget);
   useScrollPastHeader(listRef, selection.isActive);
   useScrollToTop(listRef);
 
+  function scrollToTop(): void {
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
   function changeView(newView: DashboardView): void {
-    router.setParams({ view: newView });
+    setView(newView);
     if (newView === 'party') {
       selection.endSelection();
       partyTree.refreshOrder();
@@ -50,14 +64,23 @@ export function useDashboardState(today: IsoDate): DashboardState {
 
   function changeSearchText(newSearchText: string | null): void {
     setSearchText(newSearchText);
-    listRef.current?.scrollToTop({ animated: false });
+    scrollToTop();
   }
 
-  function showDueTasks(dueDate?: IsoDate): void {
-    changeView('date');
-    dueDateList.resetFilterOptions();
-    scrollToGroup({ dueDate });
+  function changeFilterOptions(filterOptions: FilterOptions): void {
+    dueDateList.setFilterOptions(filterOptions);
+    if (selection.isActive) selection.startSelection();
   }
+
+  const { resetFilterOptions } = dueDateList;
+  const showDueTasks = useCallback(
+    (dueDate?: IsoDate) => {
+      setView('date');
+      resetFilterOptions();
+      scrollToGroup({ dueDate });
+    },
+    [resetFilterOptions, scrollToGroup],
+  );
 
   return {
     listRef,
@@ -69,6 +92,8 @@ export function useDashboardState(today: IsoDate): DashboardState {
     selection,
     changeView,
     changeSearchText,
+    changeFilterOptions,
+    scrollToTop,
     showDueTasks,
   };
 }

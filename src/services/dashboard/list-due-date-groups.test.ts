@@ -89,6 +89,14 @@ describe('listDueDateGroups', () => {
 });
 
 describe('blockingReturn', () => {
+  beforeEach(() => context.clock.setNow('2027-05-11T10:00'));
+
+  it('is null before the statutory due date of the prerequisite', () => {
+    context.clock.setNow('2027-05-10T10:00');
+
+    expect(getGstr3bBlockingReturn()).toBeNull();
+  });
+
   it('is the pending prerequisite', () => {
     expect(getGstr3bBlockingReturn()).toEqual({ returnType: 'GSTR1', periodLabel: '2027-04' });
   });

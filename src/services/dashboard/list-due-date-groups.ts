@@ -18,15 +18,12 @@ import { getToday, type ServiceContext } from '../service-context';
 
 const DEFAULT_GROUP_TASK_LIMIT = 20;
 
-function listDueTasks({ database }: ServiceContext, taskIds: TaskId[], limit: number): DueTask[] {
-  const tasks = selectDueTasks(database, taskIds, limit);
+function listDueTasks(context: ServiceContext, taskIds: TaskId[], limit: number): DueTask[] {
+  const tasks = selectDueTasks(context.database, taskIds, limit);
   const partyIds = uniq(tasks.map((task) => task.partyId));
-  // The statutory due date of a prerequisite is never later than that of the task it blocks.
-  const lastStatutoryDueDate = tasks
-    .map((task) => task.statutoryDueDate)
-    .reduce((latest, date) => (date > latest ? date : latest));
+  // Every future return has a pending prerequisite, so only those already due count as blocking.
   const pendingReturnsByPartyId = groupBy(
-    selectPendingReturns(database, partyIds, lastStatutoryDueDate),
+    selectPendingReturns(context.database, partyIds, getToday(context)),
     (pendingReturn) => pendingReturn.partyId,
   );
 

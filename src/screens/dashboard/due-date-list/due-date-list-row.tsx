@@ -6,7 +6,6 @@ import type { IsoDate } from '../../../domain/calendar/dates';
 import type { DueDateGroup } from '../../../domain/dashboard/due-date-groups';
 import { formatNumber } from '../../../domain/formatting/text-formats';
 import { PAGE_ROW_COUNT } from '../../../domain/page-range';
-import type { TaskId } from '../../../domain/tasks/task';
 import type { TaskSelection } from '../selection/use-task-selection';
 import type { DueDateItem } from './due-date-items';
 import { DueTaskRow } from './due-task-row';
@@ -15,7 +14,7 @@ import { GroupHeader } from './group-header';
 function formatFooterLabel({ taskIds, loadedTasks }: DueDateGroup): string {
   const remainingCount = taskIds.length - loadedTasks.length;
   return remainingCount > PAGE_ROW_COUNT
-    ? `Show ${PAGE_ROW_COUNT} of ${formatNumber(remainingCount)} more`
+    ? `Show ${PAGE_ROW_COUNT} more (${formatNumber(remainingCount)} left)`
     : `Show ${remainingCount} more`;
 }
 
@@ -23,12 +22,10 @@ type Props = {
   item: DueDateItem;
   today: IsoDate;
   selection: TaskSelection;
-  onComplete: (taskId: TaskId) => void;
   onLoadNextPage: (group: DueDateGroup) => void;
 };
 
-export function DueDateListRow(props: Props): ReactNode {
-  const { item, today, selection, onComplete, onLoadNextPage } = props;
+export function DueDateListRow({ item, today, selection, onLoadNextPage }: Props): ReactNode {
   switch (item.kind) {
     case 'GROUP_HEADER':
       return <GroupHeader group={item.group} today={today} selection={selection} />;
@@ -41,7 +38,6 @@ export function DueDateListRow(props: Props): ReactNode {
             isSelecting={selection.isActive}
             isSelected={selection.isSelected(item.task.id)}
             onSelect={selection.setSelected}
-            onComplete={onComplete}
           />
         </CardSegment>
       );

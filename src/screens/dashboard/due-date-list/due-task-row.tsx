@@ -2,41 +2,44 @@ import { isEqual } from 'es-toolkit';
 import { selectionAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/display/chip';
 import { Icon } from '../../../components/display/icon';
 import { CheckboxRow } from '../../../components/inputs/selection-rows';
 import { CompletableRow } from '../../../components/tasks/completable-row';
-import { toIsoDate, type IsoDate } from '../../../domain/calendar/dates';
+import type { IsoDate } from '../../../domain/calendar/dates';
 import type { DueTask } from '../../../domain/dashboard/due-date-groups';
-import { formatDaysAgo } from '../../../domain/formatting/date-formats';
-import { formatReturn } from '../../../domain/formatting/return-formats';
-import { formatBlockingHint } from '../../../domain/returns/filing-sequence';
+import {
+  formatBlockingHint,
+  formatDocumentRequestAge,
+  formatReturn,
+} from '../../../domain/formatting/return-formats';
 import { WORKFLOW_STATUS_LABELS, type TaskId } from '../../../domain/tasks/task';
 
 function formatCaption(task: DueTask, today: IsoDate): string {
-  if (task.blockingReturn) return formatBlockingHint(task.blockingReturn);
+  if (task.blockingReturn) return formatBlockingHint(task.blockingReturn, today);
   if (task.workflowStatus === 'WAITING' && task.documentsRequestedAt) {
-    return `Asked for bills ${formatDaysAgo(toIsoDate(task.documentsRequestedAt), today)}`;
+    return formatDocumentRequestAge(task.documentsRequestedAt, today);
   }
-  return task.gstin ?? 'No GSTIN';
+  return task.gstin ?? formatReturn(task);
 }
 
-function TaskIndicators({
-  task: { workflowStatus, blockingReturn },
-}: {
-  task: DueTask;
-}): ReactNode {
+function TaskIndicators({ task }: { task: DueTask }): ReactNode {
+  const { workflowStatus, blockingReturn } = task;
+  const isStarted = workflowStatus !== 'NOT_STARTED';
+  if (!isStarted && !blockingReturn) return null;
+
   return (
-    <>
-      {workflowStatus !== 'NOT_STARTED' && (
+    <View style={styles.indicators}>
+      {isStarted && (
         <Chip
           label={WORKFLOW_STATUS_LABELS[workflowStatus]}
           tone={workflowStatus === 'READY' ? 'primary' : 'neutral'}
         />
       )}
-      {blockingReturn && <Icon name="lock-outline" />}
-    </>
+      {blockingReturn && <Icon name="lock-outline" size={18} />}
+    </View>
   );
 }
 
@@ -46,11 +49,10 @@ type Props = {
   isSelecting: boolean;
   isSelected: boolean;
   onSelect: (taskIds: TaskId[], isSelected: boolean) => void;
-  onComplete: (taskId: TaskId) => void;
 };
 
 export const DueTaskRow = memo(function DueTaskRow(props: Props): ReactNode {
-  const { task, today, isSelecting, isSelected, onSelect, onComplete } = props;
+  const { task, today, isSelecting, isSelected, onSelect } = props;
   const contentProps = {
     title: task.partyName,
     subtitle: formatCaption(task, today),
@@ -71,7 +73,10 @@ export const DueTaskRow = memo(function DueTaskRow(props: Props): ReactNode {
       taskName={`${formatReturn(task)} of ${task.partyName}`}
       onPress={() => router.push(`/task/${task.id}`)}
       onLongPress={toggleSelection}
-      onComplete={onComplete}
     />
   );
 }, isEqual);
+
+const styles = StyleSheet.create({
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+});

@@ -35,7 +35,7 @@ export function GroupHeader({ group, today, selection }: Props): ReactNode {
         <View style={styles.dateLine}>
           <AppText variant="rowTitle">{formatRelativeDate(group.dueDate, today)}</AppText>
           {overdueDayCount > 0 && (
-            <Chip tone="overdue" label={`${formatCount(overdueDayCount, 'day')} late`} />
+            <Chip tone="overdue" label={`${formatCount(overdueDayCount, 'day')} overdue`} />
           )}
         </View>
         <AppText variant="caption" weight="medium" color="secondaryText">

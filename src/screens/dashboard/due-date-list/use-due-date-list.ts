@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { IsoMonth } from '../../../domain/calendar/dates';
 import type {
@@ -15,8 +15,7 @@ export type FilterOptions = Omit<DueTaskFilter, 'searchText'>;
 
 export type DueDateList = {
   filterOptions: FilterOptions;
-  /** `undefined` while the list is disabled and until its first result exists. */
-  groups: DueDateGroup[] | undefined;
+  groups: DueDateGroup[];
   items: DueDateItem[];
   /** Whether `groups` and `items` do not reflect the current filter yet. */
   isLoading: boolean;
@@ -27,23 +26,33 @@ export type DueDateList = {
 
 type Options = { currentMonth: IsoMonth; searchText: string; isEnabled: boolean };
 
+function getDefaultFilterOptions(currentMonth: IsoMonth): FilterOptions {
+  return { month: currentMonth, workflowStatus: null };
+}
+
+/** The returned functions are stable across renders. */
 export function useDueDateList({ currentMonth, searchText, isEnabled }: Options): DueDateList {
-  const defaultFilterOptions: FilterOptions = { month: currentMonth, workflowStatus: null };
-  const [filterOptions, setFilterOptions] = useState(defaultFilterOptions);
+  const [filterOptions, setFilterOptions] = useState(getDefaultFilterOptions(currentMonth));
   const [taskLimits, setTaskLimits] = useState<GroupTaskLimits>({});
   const filter = { ...filterOptions, searchText };
   const result = useDueDateGroups(isEnabled ? filter : null, taskLimits);
-  const groups = isEnabled ? result?.groups : undefined;
-  const items = useMemo(() => groups?.flatMap(buildGroupItems) ?? [], [groups]);
+  const items = useMemo(() => result?.groups.flatMap(buildGroupItems) ?? [], [result]);
+
+  const resetFilterOptions = useCallback(
+    () => setFilterOptions(getDefaultFilterOptions(currentMonth)),
+    [currentMonth],
+  );
+  const loadNextGroupPage = useCallback(({ key, loadedTasks }: DueDateGroup) => {
+    setTaskLimits((limits) => ({ ...limits, [key]: loadedTasks.length + PAGE_ROW_COUNT }));
+  }, []);
 
   return {
     filterOptions,
-    groups,
+    groups: result?.groups ?? [],
     items,
     isLoading: !isEqual(result?.filter, filter),
     setFilterOptions,
-    resetFilterOptions: () => setFilterOptions(defaultFilterOptions),
-    loadNextGroupPage: ({ key, loadedTasks }) =>
-      setTaskLimits({ ...taskLimits, [key]: loadedTasks.length + PAGE_ROW_COUNT }),
+    resetFilterOptions,
+    loadNextGroupPage,
   };
 }

@@ -10,11 +10,12 @@ import type { FilterOptions } from '../due-date-list/use-due-date-list';
 
 type Props = {
   filterOptions: FilterOptions;
+  searchText: string | undefined;
   today: IsoDate;
   onChange: (filterOptions: FilterOptions) => void;
 };
 
-export function NoDueTasksState({ filterOptions, today, onChange }: Props): ReactNode {
+export function NoDueTasksState({ filterOptions, searchText, today, onChange }: Props): ReactNode {
   const { month, workflowStatus } = filterOptions;
   if (workflowStatus) {
     return (
@@ -34,11 +35,14 @@ export function NoDueTasksState({ filterOptions, today, onChange }: Props): Reac
 
   const isLastMonth = month === getRollingYearEndMonth(today);
   const suggestedMonth = isLastMonth ? toIsoMonth(today) : addMonths(month, 1);
+  const message = searchText
+    ? `Nothing is pending for “${searchText}” in ${formatMonth(month)}.`
+    : `${formatMonth(month)} has no pending returns, and nothing is overdue.`;
   return (
     <EmptyState
       illustration={<IconIllustration icon="check-all" tone="done" />}
-      title="Nothing left to file"
-      message={`${formatMonth(month)} has no pending returns, and nothing is overdue.`}
+      title={searchText ? 'No returns match' : 'Nothing left to file'}
+      message={message}
     >
       <Button
         variant="tonal"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '../../../components/buttons/touchable';
 import { AppText } from '../../../components/display/app-text';
@@ -10,13 +10,9 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '../../../theme/tokens';
 
 const LABEL = 'Force Check';
 const ICON_SIZE = 18;
-/** Above this text scale the label leaves no room for the month, so only the icon is shown. */
-const MAX_LABELLED_FONT_SCALE = 1.2;
 
-/** `onStart` is called when a check starts. */
 export function ForceCheckButton({ onStart }: { onStart: () => void }): ReactNode {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
   const forceCheck = useForceCheck();
 
   function startForceCheck(): void {
@@ -37,11 +33,9 @@ export function ForceCheckButton({ onStart }: { onStart: () => void }): ReactNod
         ) : (
           <Icon name="refresh" color="primary" size={ICON_SIZE} />
         )}
-        {fontScale <= MAX_LABELLED_FONT_SCALE && (
-          <AppText variant="caption" weight="semibold" color="primary">
-            {LABEL}
-          </AppText>
-        )}
+        <AppText variant="caption" weight="semibold" color="primary">
+          {LABEL}
+        </AppText>
       </View>
     </Touchable>
   );
@@ -50,7 +44,6 @@ export function ForceCheckButton({ onStart }: { onStart: () => void }): ReactNod
 const styles = StyleSheet.create({
   touchTarget: {
     minHeight: MIN_TOUCH_TARGET,
-    minWidth: MIN_TOUCH_TARGET,
     justifyContent: 'center',
   },
   button: {

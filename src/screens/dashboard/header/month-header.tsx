@@ -1,47 +1,57 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/display/app-text';
 import { getYear, type IsoMonth } from '../../../domain/calendar/dates';
 import { formatMonth } from '../../../domain/formatting/date-formats';
-import { spacing, typography } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 
-type Props = {
-  month: IsoMonth;
-  /** The actions at the trailing edge. */
-  children: ReactNode;
-};
-
-/** A year that does not fit wraps to a second line, which the title clips. */
-export function MonthHeader({ month, children }: Props): ReactNode {
-  const lineHeight = typography.title.lineHeight * useWindowDimensions().fontScale;
+/** Takes no width of its own. A year that does not fit wraps below the spacer and is clipped. */
+function OptionalYear({ year }: { year: number }): ReactNode {
   return (
-    <View style={styles.header}>
-      <View
-        accessible
-        role="heading"
-        aria-label={formatMonth(month)}
-        style={[styles.title, { maxHeight: lineHeight, rowGap: lineHeight }]}
-      >
-        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
-          {dayjs(month).format('MMMM')}
-        </AppText>
-        <AppText variant="title">{getYear(month)}</AppText>
+    <View style={styles.yearContainer}>
+      <View style={styles.yearRow}>
+        <View style={styles.yearSpacer} />
+        <AppText variant="title">{year}</AppText>
       </View>
-      {children}
     </View>
   );
 }
 
+type Props = {
+  month: IsoMonth;
+  /** The actions at the trailing edge. They move below the title at large text sizes. */
+  children: ReactNode;
+};
+
+export function MonthHeader({ month, children }: Props): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View accessible role="heading" aria-label={formatMonth(month)} style={styles.title}>
+        <AppText variant="title">{dayjs(month).format('MMMM')}</AppText>
+        <OptionalYear year={getYear(month)} />
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const GAP = 6;
+
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 6,
+    columnGap: GAP,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
   },
-  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, overflow: 'hidden' },
+  title: { flexGrow: 1, flexDirection: 'row' },
+  yearContainer: { flexGrow: 1, overflow: 'hidden' },
+  yearRow: { position: 'absolute', inset: 0, flexDirection: 'row', flexWrap: 'wrap' },
+  yearSpacer: { width: GAP, height: '100%' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: GAP },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from '../../../components/buttons/text-button';
-import { SearchField } from '../../../components/inputs/search-field';
+import { DebouncedSearchField } from '../../../components/inputs/debounced-search-field';
 import { useBackHandler } from '../../../components/navigation/use-back-handler';
 import { spacing } from '../../../theme/tokens';
 
@@ -14,8 +14,8 @@ export function SearchHeader({ searchText, onChange, onClose }: Props): ReactNod
   return (
     <View style={styles.header}>
       <View style={styles.field}>
-        <SearchField
-          autoFocus={searchText === ''}
+        <DebouncedSearchField
+          autoFocus
           placeholder="Search name or GSTIN"
           value={searchText}
           onChangeText={onChange}

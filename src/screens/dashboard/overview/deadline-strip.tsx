@@ -15,7 +15,7 @@ import { DeadlineTile, type TileStatus } from './deadline-tile';
 const TRAILING_VISIBLE_WIDTH = 46;
 
 function getOverdueStatus(taskCount: number): TileStatus {
-  return { label: `${formatNumber(taskCount)} late`, color: 'overdue' };
+  return { label: `${formatNumber(taskCount)} overdue`, color: 'overdue' };
 }
 
 function getDeadlineStatus({ dueDate, pendingCount }: Deadline, today: IsoDate): TileStatus {

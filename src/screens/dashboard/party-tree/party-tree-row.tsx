@@ -4,19 +4,18 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from '../../../components/buttons/text-button';
-import { Icon } from '../../../components/display/icon';
+import { Chip } from '../../../components/display/chip';
 import { CardSegment } from '../../../components/layout/card';
 import { ListRow } from '../../../components/layout/list-row';
 import { PartyAvatar } from '../../../components/parties/party-avatar';
 import { PartyCaption } from '../../../components/parties/party-caption';
 import { TaskRow } from '../../../components/tasks/task-row';
 import { TaskStatusChip } from '../../../components/tasks/task-status-chip';
-import { Chip } from '../../../components/display/chip';
 import type { IsoDate } from '../../../domain/calendar/dates';
 import type { TreeParty } from '../../../domain/dashboard/tree-party';
 import { formatShortDate } from '../../../domain/formatting/date-formats';
 import { formatCount } from '../../../domain/formatting/text-formats';
-import { getTaskDisplayStatus, type TaskId } from '../../../domain/tasks/task';
+import { getTaskDisplayStatus } from '../../../domain/tasks/task';
 import { spacing } from '../../../theme/tokens';
 import {
   isCollapsed,
@@ -55,12 +54,8 @@ function PartyNodeRow({ node, today, onExpand }: NodeProps & { today: IsoDate })
         />
       }
       leading={<PartyAvatar name={party.name} />}
-      trailing={
-        <View style={styles.trailing}>
-          <PartyStatusChip node={node} today={today} />
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
-        </View>
-      }
+      trailing={<PartyStatusChip node={node} today={today} />}
+      hasChevron
       onPress={() => onExpand(party.id, isExpanded ? 'COLLAPSED' : 'CURRENT_TASKS')}
     />
   );
@@ -92,12 +87,11 @@ function PartyNodeFooter({
 type Props = Pick<NodeProps, 'onExpand'> & {
   item: PartyTreeItem;
   today: IsoDate;
-  onComplete: (taskId: TaskId) => void;
 };
 
 /** Compares its props by value, because each refetch builds new items for every party. */
 export const PartyTreeRow = memo(function PartyTreeRow(props: Props): ReactNode {
-  const { item, today, onExpand, onComplete } = props;
+  const { item, today, onExpand } = props;
   switch (item.kind) {
     case 'PARTY':
       return (
@@ -112,7 +106,7 @@ export const PartyTreeRow = memo(function PartyTreeRow(props: Props): ReactNode 
     case 'PARTY_TASK':
       return (
         <CardSegment isFirst={false} isLast={false}>
-          <TaskRow task={item.task} today={today} onComplete={onComplete} />
+          <TaskRow task={item.task} today={today} />
         </CardSegment>
       );
     case 'PARTY_FOOTER':
@@ -126,13 +120,6 @@ export const PartyTreeRow = memo(function PartyTreeRow(props: Props): ReactNode 
 
 const styles = StyleSheet.create({
   firstSegment: { marginTop: spacing.md },
-  trailing: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    marginLeft: -spacing.sm,
-    marginRight: -spacing.xs,
-  },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -45,6 +45,7 @@ export function SelectionBar({ taskIds, onComplete }: Props): ReactNode {
           label="Message"
           isDisabled={isEmpty}
           onPress={() => setIsRequestingDocuments(true)}
+          style={styles.messageButton}
         />
       </View>
       {isRequestingDocuments && (
@@ -59,5 +60,6 @@ export function SelectionBar({ taskIds, onComplete }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  completeButton: { flexGrow: 1 },
+  completeButton: { flexGrow: 4 },
+  messageButton: { flexGrow: 1 },
 });

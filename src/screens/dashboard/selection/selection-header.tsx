@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '../../../components/buttons/icon-button';
+import { TextButton } from '../../../components/buttons/text-button';
 import { DatePicker } from '../../../components/inputs/date-picker';
 import { StackHeader } from '../../../components/navigation/headers';
 import { useBackHandler } from '../../../components/navigation/use-back-handler';
@@ -9,15 +10,19 @@ import { ActionSheet, type MenuAction } from '../../../components/overlays/actio
 import { OptionSheet } from '../../../components/overlays/option-sheet';
 import { formatCount, formatNumber } from '../../../domain/formatting/text-formats';
 import { WORKFLOW_STATUS_OPTIONS } from '../../../domain/tasks/task';
+import type { DashboardState } from '../use-dashboard-state';
 import type { BulkEdits } from './use-bulk-edits';
-import type { TaskSelection } from './use-task-selection';
 
 type Overlay = 'MENU' | 'WORKFLOW_STATUS' | 'DUE_DATE';
 
-type Props = { selection: TaskSelection; bulkEdits: BulkEdits };
+type Props = { state: DashboardState; bulkEdits: BulkEdits };
 
-export function SelectionHeader({ selection, bulkEdits }: Props): ReactNode {
-  const { taskIds, earliestDueDate, endSelection } = selection;
+export function SelectionHeader({ state, bulkEdits }: Props): ReactNode {
+  const { taskIds, isSelected, setSelected, endSelection } = state.selection;
+  const { groups } = state.dueDateList;
+  const overdueTaskIds = groups
+    .filter((group) => group.dueDate < state.today)
+    .flatMap((group) => group.taskIds);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   useBackHandler(endSelection, useIsFocused() && overlay === null);
@@ -50,12 +55,23 @@ export function SelectionHeader({ selection, bulkEdits }: Props): ReactNode {
         navigationIcon="close"
         onNavigate={endSelection}
       >
-        <IconButton
-          icon="dots-vertical"
-          label="More actions"
-          isDisabled={taskIds.length === 0}
-          onPress={() => setOverlay('MENU')}
-        />
+        {taskIds.length === 0 && overdueTaskIds.length > 1 && (
+          <TextButton
+            label="All overdue"
+            accessibilityLabel="Select all overdue returns"
+            onPress={() => setSelected(overdueTaskIds, true)}
+          />
+        )}
+        {state.searchText === null && (
+          <IconButton icon="magnify" label="Search" onPress={() => state.changeSearchText('')} />
+        )}
+        {taskIds.length > 0 && (
+          <IconButton
+            icon="dots-vertical"
+            label="More actions"
+            onPress={() => setOverlay('MENU')}
+          />
+        )}
       </StackHeader>
       {overlay === 'MENU' && (
         <ActionSheet
@@ -75,10 +91,10 @@ export function SelectionHeader({ selection, bulkEdits }: Props): ReactNode {
           onDismiss={closeOverlay}
         />
       )}
-      {overlay === 'DUE_DATE' && earliestDueDate !== undefined && (
+      {overlay === 'DUE_DATE' && (
         <DatePicker
           title="New due date"
-          date={earliestDueDate}
+          date={groups.find((group) => group.taskIds.some(isSelected))?.dueDate ?? state.today}
           onConfirm={(editedDueDate) => {
             closeOverlay();
             bulkEdits.setEditedDueDate({ taskIds, editedDueDate });
