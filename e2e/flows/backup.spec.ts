@@ -16,3 +16,15 @@ test('moves a practice to a new device', async ({ page }) => {
   const newDeviceFile = await exportBackupFile(page);
   expect(JSON.parse(newDeviceFile.content)).toEqual(JSON.parse(oldDeviceFile.content));
 });
+
+test('shows the error of a failed export above the reopened sheet', async ({ page }) => {
+  await openScenario(page, 'practice', '/settings');
+  await page.evaluate(() => {
+    window.fakes.fileStore.saveFile = () => Promise.reject(new Error('ENOSPC'));
+  });
+
+  await clickControl(page, /^Export backup/);
+  await clickControl(page, /^Save to a folder/);
+
+  await expect(page.getByText('Could not export the backup')).toBeInViewport({ ratio: 1 });
+});

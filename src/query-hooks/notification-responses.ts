@@ -11,6 +11,7 @@ import type {
 import { isReminderPaused, type Reminder } from '../domain/reminders/reminder';
 import { listReminders, snoozeReminder } from '../services/reminders';
 import { useAppContext } from './app-context';
+import { useForceCheck } from './maintenance';
 import { useCompleteTasks } from './task-edits';
 import { useServiceMutation } from './use-service-mutation';
 
@@ -30,13 +31,14 @@ function getTargetPath({ id, partyId, taskId }: Reminder): string {
 export function useNotificationResponses(): void {
   const context = useAppContext();
   const completeTasks = useCompleteTasks();
+  const forceCheck = useForceCheck();
   const snooze = useServiceMutation(snoozeReminder, {
     onSuccess: (snoozedUntil) => showToast(`Snoozed until ${formatTime(snoozedUntil)}`),
   });
 
   function applyReminderAction(request: ReminderRequest, action: NotificationAction): void {
     const reminder = listReminders(context).find(({ id }) => id === request.reminderId);
-    if (!reminder) return router.push(`/reminder/${request.reminderId}`);
+    if (!reminder) return router.navigate(`/reminder/${request.reminderId}`);
     if (action === 'SNOOZE' && !isReminderPaused(reminder)) return snooze.mutate(reminder.id);
 
     // The reminder may have been linked to another task since the notification was shown.
@@ -47,12 +49,16 @@ export function useNotificationResponses(): void {
     ) {
       completeTasks.mutate([request.taskId]);
     }
-    router.push(getTargetPath(reminder));
+    router.navigate(getTargetPath(reminder));
   }
 
   const applyResponse = useEffectEvent(({ request, action }: NotificationResponse): void => {
     if (request.kind === 'BRIEFING') openDueTasks(request.id);
     if (request.kind === 'REMINDER') applyReminderAction(request, action);
+    if (request.kind === 'SCHEDULE_EXPIRY') {
+      openDueTasks(request.id);
+      forceCheck.mutate();
+    }
   });
 
   useEffect(

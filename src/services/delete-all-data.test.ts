@@ -21,13 +21,20 @@ describe('deleteAllData', () => {
     expect(await createBackup(context)).toMatchObject({ parties: [], reminders: [] });
   });
 
-  it('resets the settings except hasCompletedOnboarding', async () => {
+  it('resets the settings', async () => {
     const context = await createTestContext();
     saveSettings(context, { messageTemplates: { ENGLISH: 'Regards, Mehta & Co' } });
 
     await deleteAllData(context);
 
     expect(getSettings(context).messageTemplates).toEqual({});
+  });
+
+  it('keeps onboarding completed', async () => {
+    const context = await createTestContext();
+
+    await deleteAllData(context);
+
     expect(getSettings(context).hasCompletedOnboarding).toBe(true);
   });
 

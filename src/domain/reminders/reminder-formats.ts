@@ -43,11 +43,17 @@ export function formatReminderState(reminder: ListedReminder): string | null {
   return reminder.nextFireAt === reminder.snoozedUntil ? 'Snoozed' : null;
 }
 
+/** Returns `null` when the title already names the return, as a prefilled title does. */
+function formatReturnName({ title, task }: ListedReminder): string | null {
+  if (task === null) return null;
+  const label = RETURN_TYPE_LABELS[task.returnType];
+  return title.includes(label) ? null : label.replace('-', NON_BREAKING_HYPHEN);
+}
+
 /** Returns a line for the party and task, then a line for the state, omitting an empty one. */
 export function formatReminderCaption(reminder: ListedReminder, today: IsoDate): string {
-  const { partyName, task, nextFireAt, fireAt } = reminder;
-  const returnName = task && RETURN_TYPE_LABELS[task.returnType].replace('-', NON_BREAKING_HYPHEN);
-  const linkParts = [partyName, returnName];
+  const { partyName, nextFireAt, fireAt } = reminder;
+  const linkParts = [partyName, formatReturnName(reminder)];
   const stateParts =
     nextFireAt === null
       ? [formatRelativeDate(toIsoDate(fireAt), today)]

@@ -28,7 +28,7 @@ export function listTimePresets(now: IsoInstant, dueDate?: IsoDate): TimePreset[
   return uniqBy(presets, ({ value }) => value).filter(({ value }) => value > now);
 }
 
-/** Returns the morning before `dueDate` if that is still ahead, otherwise an upcoming whole hour. */
+/** Returns the morning before `dueDate` if it is in the future, otherwise the start of an hour. */
 export function getDefaultFireTime(now: IsoInstant, dueDate?: IsoDate): IsoInstant {
   const earliestTime = dayjs(now).add(MIN_DEFAULT_LEAD_TIME_MINUTES, 'minute');
   if (dueDate && earliestTime.isBefore(getMorningBefore(dueDate))) return getMorningBefore(dueDate);

@@ -24,7 +24,7 @@ export function AlertOfferPrompt(): ReactNode {
       tone="primary"
       icon="bell-plus-outline"
       title="Want an early warning too?"
-      message={`Get an alert ${OFFERED_LEAD_TIME_DAYS} days before each due date, and a follow-up if one is missed.`}
+      message={`Get alerts ${OFFERED_LEAD_TIME_DAYS} days before a due date and after a missed one.`}
       action={{
         label: 'Turn both on',
         onPress: () =>

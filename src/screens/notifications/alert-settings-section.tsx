@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { IconTile } from '../../components/display/icon-tile';
@@ -54,6 +55,13 @@ export function AlertSettingsSection(): ReactNode {
             onChange={(isOn) => saveSettings.mutate({ isOverdueFollowUpEnabled: isOn })}
           />
         )}
+        <ListRow
+          title="Alert check"
+          subtitle="Alerts not arriving? Test them here"
+          leading={<IconTile icon="cellphone-check" />}
+          hasChevron
+          onPress={() => router.navigate('/notification-diagnostics')}
+        />
       </RowCard>
       {isLeadTimeSheetOpen && (
         <OptionSheet

@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../components/display/banner';
 import type { NotificationChannel } from '../../domain/notifications/notification';
-import { isChannelBlocked } from '../../domain/notifications/notification-status';
+import { getDeliveryState, isChannelBlocked } from '../../domain/notifications/notification-status';
 import {
   useNotificationStatus,
   useOpenSystemSettings,
@@ -19,7 +20,9 @@ type Props = { channel?: NotificationChannel };
 /** Renders nothing while the system allows the notifications of `channel`. */
 export function AlertsOffBanner({ channel = 'BRIEFINGS' }: Props): ReactNode {
   const status = useNotificationStatus();
-  const requestPermission = useRequestNotificationPermission();
+  const requestPermission = useRequestNotificationPermission((newStatus) => {
+    if (getDeliveryState(newStatus) === 'INEXACT') router.navigate('/notification-diagnostics');
+  });
   const openSettings = useOpenSystemSettings();
   if (!status || !isChannelBlocked(status, channel)) return null;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { TextButton } from '../../components/buttons/text-button';
+import { AppText } from '../../components/display/app-text';
 import type { IconName } from '../../components/display/icon';
 import { IconTile } from '../../components/display/icon-tile';
 import { RowCard } from '../../components/layout/card';
@@ -18,17 +18,32 @@ import {
 
 type RowText = { title: string; subtitle: string };
 
+type ActionRowProps = RowText & { leading: ReactNode; actionLabel: string; onPress: () => void };
+
+function ActionRow({ actionLabel, onPress, ...rowProps }: ActionRowProps): ReactNode {
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <AppText variant="caption" weight="semibold" color="primary">
+          {actionLabel}
+        </AppText>
+      }
+      onPress={() => onPress()}
+    />
+  );
+}
+
 type CheckRowProps = RowText & { isPassing: boolean; onFix: () => void };
 
 function CheckRow({ isPassing, onFix, ...text }: CheckRowProps): ReactNode {
   if (isPassing) return <ListRow {...text} leading={<IconTile icon="check" tone="done" />} />;
   return (
-    <ListRow
+    <ActionRow
       {...text}
       leading={<IconTile icon="exclamation-thick" tone="dueToday" />}
-      trailingControl={
-        <TextButton label="Turn on" accessibilityLabel={`Turn on: ${text.title}`} onPress={onFix} />
-      }
+      actionLabel="Turn on"
+      onPress={onFix}
     />
   );
 }
@@ -39,16 +54,11 @@ type GuidanceRowProps = RowText & { icon: IconName; page: SystemSettingsPage };
 function GuidanceRow({ icon, page, ...text }: GuidanceRowProps): ReactNode {
   const openSettings = useOpenSystemSettings();
   return (
-    <ListRow
+    <ActionRow
       {...text}
       leading={<IconTile icon={icon} />}
-      trailingControl={
-        <TextButton
-          label="Open"
-          accessibilityLabel={`Open: ${text.title}`}
-          onPress={() => openSettings.mutate(page)}
-        />
-      }
+      actionLabel="Open"
+      onPress={() => openSettings.mutate(page)}
     />
   );
 }
@@ -98,7 +108,7 @@ export function SystemChecks({ status }: { status: NotificationStatus }): ReactN
         <GuidanceRow
           icon="pause-circle-outline"
           page="APP_DETAILS"
-          title="Android pauses unused apps"
+          title="Pausing of unused apps"
           subtitle="Turn off “Pause app activity if unused” to keep alerts coming"
         />
       )}

@@ -7,10 +7,16 @@ import { Card } from '../../components/layout/card';
 import { useColors } from '../../theme/theme';
 import { radii, spacing } from '../../theme/tokens';
 
-type Props = { caption: string; icon: IconName; title: string; body: string };
+type Props = { caption: string; icon: IconName; title: string; body: string; hasSwitch?: boolean };
 
 /** A lock screen at 9:00 with one notification. It grows into the space that its parent has left. */
-export function LockScreenIllustration({ caption, icon, title, body }: Props): ReactNode {
+export function LockScreenIllustration({
+  caption,
+  icon,
+  title,
+  body,
+  hasSwitch = false,
+}: Props): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden style={[styles.lockScreen, { backgroundColor: colors.meterBackground }]}>
@@ -32,6 +38,11 @@ export function LockScreenIllustration({ caption, icon, title, body }: Props): R
             {body}
           </AppText>
         </View>
+        {hasSwitch && (
+          <View style={styles.switch}>
+            <Icon name="toggle-switch" color="primary" size={52} />
+          </View>
+        )}
       </Card>
       <View style={[styles.stackedNotification, { backgroundColor: colors.meterTrack }]} />
     </View>
@@ -46,6 +57,7 @@ const styles = StyleSheet.create({
   appIcon: { alignSelf: 'flex-start', padding: spacing.sm, borderRadius: radii.field },
   text: { flex: 1 },
   body: { fontSize: 14 },
+  switch: { alignSelf: 'center' },
   stackedNotification: {
     height: 10,
     marginHorizontal: 14,

@@ -28,6 +28,7 @@ export function OnboardingScreen(): ReactNode {
             icon="alarm-check"
             title="Alarms & reminders"
             body="Allow setting alarms and reminders"
+            hasSwitch
           />
         }
         title="One more switch for alerts on time"

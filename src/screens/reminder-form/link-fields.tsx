@@ -43,7 +43,7 @@ export function LinkFields({ control }: { control: Control<ReminderValues> }): R
         placeholder="None"
         valueText={task && formatReturn(task)}
         helperText={task && `Due ${formatLongDate(task.dueDate)}`}
-        warning={isTaskClosed ? 'No longer pending, so this reminder is paused' : undefined}
+        warning={isTaskClosed ? 'Not pending, so the reminder is paused' : undefined}
         onPress={() => setOpenPicker(partyId === null ? 'PARTY_THEN_TASK' : 'TASK')}
       />
       {(openPicker === 'PARTY' || openPicker === 'PARTY_THEN_TASK') && (

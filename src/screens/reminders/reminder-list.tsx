@@ -1,11 +1,13 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/buttons/floating-action-button';
+import { AppList } from '../../components/layout/app-list';
 import { CardSegment } from '../../components/layout/card';
 import { SectionHeader } from '../../components/layout/section-header';
+import { useScrollDivider } from '../../components/layout/use-scroll-divider';
 import { toIsoDate, type IsoDate } from '../../domain/calendar/dates';
 import { formatRelativeDate } from '../../domain/formatting/date-formats';
 import type { ListedReminder } from '../../domain/reminders/reminder';
@@ -30,6 +32,7 @@ export function ReminderList({ reminders }: { reminders: ListedReminder[] }): Re
   const isBlocked = useIsChannelBlocked('REMINDERS');
   const setEnabled = useSetReminderEnabled();
   const deleteReminder = useDeleteReminder();
+  const { divider, onScroll } = useScrollDivider();
   const listRef = useRef<FlashListRef<ListedReminder>>(null);
   useScrollToTop(listRef);
 
@@ -56,16 +59,19 @@ export function ReminderList({ reminders }: { reminders: ListedReminder[] }): Re
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={reminders}
-      keyExtractor={({ id }) => id}
-      renderItem={renderItem}
-      ListHeaderComponent={<AlertsOffBanner channel="REMINDERS" />}
-      ListHeaderComponentStyle={isBlocked && styles.sectionEnd}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      {divider}
+      <AppList
+        ref={listRef}
+        data={reminders}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        ListHeaderComponent={<AlertsOffBanner channel="REMINDERS" />}
+        ListHeaderComponentStyle={isBlocked && styles.sectionEnd}
+        contentContainerStyle={styles.content}
+        onScroll={onScroll}
+      />
+    </>
   );
 }
 

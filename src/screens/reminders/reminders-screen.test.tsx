@@ -66,7 +66,7 @@ describe('reminder list', () => {
   });
 
   it('mounts at most 60 of 300 rows', async () => {
-    range(299).map(() => addReminder(context, '2027-05-06T10:00'));
+    range(299).forEach(() => addReminder(context, '2027-05-06T10:00'));
 
     await renderApp(context, '/reminders');
 
@@ -150,7 +150,7 @@ describe('reminder form', () => {
     expect(screen.getByDisplayValue('Collect bills')).toBeOnTheScreen();
   });
 
-  it('reports a scheduling failure as such', async () => {
+  it('distinguishes a scheduling failure from a failed save', async () => {
     await renderApp(context, '/reminder/new');
     await enterText('Title', 'Collect bills');
     context.notificationScheduler.isFailing = true;

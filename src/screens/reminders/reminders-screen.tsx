@@ -25,7 +25,7 @@ export function RemindersScreen(): ReactNode {
           <EmptyState
             illustration={<IconIllustration icon="bell-ring-outline" />}
             title="No reminders yet"
-            message="Get a nudge at a time you choose, to collect bills or to check that a challan is paid."
+            message="Get a nudge at a time you choose, to collect bills or check a challan."
           >
             <Button icon="plus" label="New reminder" onPress={openReminderForm} />
           </EmptyState>

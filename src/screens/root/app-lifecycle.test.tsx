@@ -55,7 +55,7 @@ describe('resume', () => {
     expect(deliverUntil(context, '2028-05-01', 'BRIEFING')).toHaveLength(24);
   });
 
-  it('follows the date when maintenance fails', async () => {
+  it('updates the current date when maintenance fails', async () => {
     addReminder(context, '2027-06-01T18:00');
     await renderApp(context, '/reminders');
     context.sqlite.failWrites();
@@ -79,6 +79,14 @@ describe('notification response', () => {
     },
   );
 
+  it('confirms the rescheduling for the expiry notice', async () => {
+    context.notificationScheduler.sendResponse(advanceToRequest('SCHEDULE_EXPIRY'));
+
+    await renderApp(context);
+
+    expect(screen.getByText('Alerts refreshed: 0 due today')).toBeOnTheScreen();
+  });
+
   it('opens the task of a reminder exactly once on a cold start', async () => {
     addTaskReminder(context, '2027-05-10T10:00', task);
     context.notificationScheduler.sendResponse(advanceToRequest('REMINDER'));
@@ -89,6 +97,28 @@ describe('notification response', () => {
     expect(screen.getByRole('heading', { name: 'GSTR-1' })).toBeOnTheScreen();
     await pressControl('Back');
     expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+  });
+
+  it('does not open a second copy of the visible task', async () => {
+    addTaskReminder(context, '2027-05-10T10:00', task);
+    const request = advanceToRequest('REMINDER');
+    await renderApp(context);
+    await sendResponse(request);
+
+    await sendResponse(request);
+
+    await pressControl('Back');
+    expect(screen.getByRole('tab', { name: 'Dashboard' })).toBeSelected();
+  });
+
+  it('opens a reminder over the form of another reminder', async () => {
+    const otherReminder = addReminder(context, '2027-05-12T10:00', { title: 'Send fee notes' });
+    addReminder(context, '2027-05-10T10:00', { title: 'Collect bills' });
+    await renderApp(context, `/reminder/${otherReminder.id}`);
+
+    await sendResponse(advanceToRequest('REMINDER'));
+
+    expect(screen.getByDisplayValue('Collect bills')).toBeOnTheScreen();
   });
 
   it('opens the party of a reminder without a task', async () => {

@@ -45,7 +45,7 @@ function SnapshotList({ snapshots, onSelect, onExport }: SnapshotListProps): Rea
         icon="cellphone"
         tone="primary"
         title="These stay on this phone"
-        message="Export a backup in case it is lost."
+        message="Keep a backup elsewhere too."
         action={{ label: 'Export', onPress: onExport }}
       />
     </>

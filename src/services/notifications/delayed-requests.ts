@@ -18,7 +18,7 @@ function hasOnlyActiveParties({ database }: ServiceContext, request: Notificatio
 
 /**
  * Lists the requests whose time has passed but that the system may still deliver, because Android
- * delays inexact alarms. Omits those that the stored data no longer calls for.
+ * delays inexact alarms. Omits those that the stored data no longer requires.
  */
 export function listDelayedRequests(
   context: ServiceContext,

@@ -10,7 +10,7 @@ import {
 import { buildNotificationPlan } from '../../domain/notifications/notification-plan';
 import { getCurrentInstant, type ServiceContext } from '../service-context';
 
-/** Returns the requests that the stored data calls for after `now`, ordered by time. */
+/** Returns the requests that the stored data requires after `now`, ordered by time. */
 export function getNotificationPlan(
   context: ServiceContext,
   now: IsoInstant = getCurrentInstant(context),
