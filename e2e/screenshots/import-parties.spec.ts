@@ -53,7 +53,7 @@ test('pasted rows', async ({ page }) => {
   await page
     .getByLabel('Rows')
     .fill(
-      'Name, Type, Mobile\nKaveri Medicals, Regular\nश्री गणेश किराना, Composition\nNarmada Pipes, , 022-23456789',
+      'Name, Type, Mobile\nKaveri Medicals, Regular\nश्री गणेश किराना, Composition\nNarmada Pipes, , 98220 1234',
     );
   await captureState(page, 'import-paste');
 

@@ -10,7 +10,10 @@ const TEXT_PREFIX_PATTERN = /^'(?!.*'(\s|$))/;
 
 const BLANK_PATTERN = /^([-–—_.: ]*|#?n\.?\/?a\.?|null|#[a-z/0]+[!?])$/i;
 const PLACEHOLDER_PATTERN =
-  /^(0|x+|\?+|no|nil+|none|nan|tbd|unknown|not (available|applicable|given)|नहीं|लागू नहीं)$/i;
+  /^(0|x+|\?+|no|nil+|none|nan|tbd|unknown|not (available|applicable|given|known)|no (e-?mail|mobile|number)|नहीं|लागू नहीं)$/i;
+/** The "1." or bullet that starts a line of a typed list. */
+const LIST_MARKER_PATTERN = /^(\d+[.)](?!\d)|•|- )\s*/;
+const DITTO_PATTERN = /^(-+ ?do ?-+|do|ditto|same as above|["”〃]+|,,)$/i;
 const MAX_ABBREVIATED_LENGTH = 30;
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 
@@ -33,6 +36,15 @@ export function isBlank(cell: string): boolean {
 /** Also matches words such as "Nil", which mean "no value" in every field except free text. */
 export function isPlaceholder(cell: string): boolean {
   return isBlank(cell) || PLACEHOLDER_PATTERN.test(cell);
+}
+
+/** Matches a mark that means "the same as in the row above". */
+export function isDittoMark(cell: string): boolean {
+  return DITTO_PATTERN.test(cell);
+}
+
+export function removeListMarker(line: string): string {
+  return line.replace(LIST_MARKER_PATTERN, '');
 }
 
 /** Converts full-width characters and Devanagari digits to ASCII. */

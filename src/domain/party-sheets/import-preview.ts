@@ -1,4 +1,5 @@
 import type { Party } from '../parties/party';
+import { findGstin } from './cell-values/gstin-cell';
 import type { ImportRow, ReadyRow, RowFixes } from './rows/import-row';
 import { listGstinWarnings } from './rows/row-messages';
 
@@ -12,13 +13,18 @@ export type ImportPreview = {
   skippedRows: ImportRow[];
 };
 
+/** A line that was not split into cells has its GSTIN in the name. */
+function hasRegistration({ values, isDealerTypeMissing }: ImportRow): boolean {
+  return !isDealerTypeMissing || values.gstin !== null || findGstin(values.name) !== undefined;
+}
+
 /** In an accounting export, such rows are bank, cash and expense ledgers. */
 function excludeRowsWithoutRegistration(rows: ImportRow[]): ImportRow[] {
   const hasCompleteRow = rows.some(
     (row) => row.status !== 'EXCLUDED' && row.values.gstin !== null && !row.isDealerTypeMissing,
   );
   return rows.map((row) =>
-    hasCompleteRow && row.values.gstin === null && row.isDealerTypeMissing
+    hasCompleteRow && !hasRegistration(row)
       ? { ...row, status: 'EXCLUDED', messages: ['no GSTIN or dealer type'] }
       : row,
   );

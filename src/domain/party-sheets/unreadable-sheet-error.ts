@@ -18,7 +18,8 @@ const USER_MESSAGES = {
   NOT_UTF8:
     'The text is not saved as UTF-8, so names could be garbled. Open it in Excel, choose Save As and pick “CSV UTF-8” or .xlsx.',
   NO_ROWS: 'The list is empty. Add one party a row, with its name and dealer type.',
-  NO_NAME_COLUMN: 'No column of party names was found. Give that column the heading “Name”.',
+  NO_NAME_COLUMN:
+    'It is not clear which column has the party names. Give that column the heading “Name”.',
 };
 
 export type UnreadableSheetReason = keyof typeof USER_MESSAGES;

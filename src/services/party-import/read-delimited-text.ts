@@ -10,16 +10,22 @@ import {
   type Sheet,
   type SheetRow,
 } from '../../domain/party-sheets/sheet';
+import { splitTypedLine } from '../../domain/party-sheets/typed-line';
 import { UnreadableSheetError } from '../../domain/party-sheets/unreadable-sheet-error';
 import { loadCsvParser } from '../spreadsheet-libraries';
 
 /** Stands for any run of two or more spaces. */
 const SPACE_DELIMITER = '  ';
+/** Stands for lines that are split by their content. */
+const NO_DELIMITER = '';
 /** Tab is first, so that a pasted column of names is not split at a comma inside a name. */
-const DELIMITERS = ['\t', ',', ';', '|', ' - ', SPACE_DELIMITER] as const;
+const DELIMITERS = ['\t', ',', ';', '|', ' - ', SPACE_DELIMITER, NO_DELIMITER] as const;
 const SAMPLE_CHARACTER_COUNT = 8000;
 /** Excel reads the delimiter from this first line and does not show it as a row. */
 const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?[\t,; ]*\n/i;
+/** The time and sender that WhatsApp adds to each copied or exported message. */
+const CHAT_PREFIX_PATTERN =
+  /^(\[[\d/:,\sapm]{10,25}\]|[\d/]{6,10}, [\d:\sapm]{4,9} -) [^:\n]+: /gim;
 
 /**
  * Papa Parse reads a cell such as `"Shree" Traders` through to the next closing quote, rows later,
@@ -38,15 +44,20 @@ function repairQuotes(text: string, delimiter: string): string {
   );
 }
 
-function splitRows(text: string, delimiter: string): SheetRow[] {
+/** Stops at the first row past `MAX_ROW_NUMBER`. */
+function splitCells(text: string, delimiter: string): string[][] {
+  const rowLimit = MAX_ROW_NUMBER + 1;
+  if (delimiter === NO_DELIMITER) return text.split('\n', rowLimit).map(splitTypedLine);
+
   const csv = delimiter === SPACE_DELIMITER ? text.replace(/ {2,}/g, delimiter) : text;
-  const { data } = loadCsvParser().parse<string[]>(repairQuotes(csv, delimiter), {
-    delimiter,
-    newline: '\n',
-    preview: MAX_ROW_NUMBER + 1,
-  });
-  if (data.length > MAX_ROW_NUMBER) throw new UnreadableSheetError('TOO_MANY_ROWS');
-  return data.map((row) => row.slice(0, MAX_COLUMN_COUNT).map(cleanCell));
+  const options = { delimiter, newline: '\n', preview: rowLimit } as const;
+  return loadCsvParser().parse<string[]>(repairQuotes(csv, delimiter), options).data;
+}
+
+function splitRows(text: string, delimiter: string): SheetRow[] {
+  const rows = splitCells(text, delimiter);
+  if (rows.length > MAX_ROW_NUMBER) throw new UnreadableSheetError('TOO_MANY_ROWS');
+  return rows.map((row) => row.slice(0, MAX_COLUMN_COUNT).map(cleanCell));
 }
 
 function countRecognizedCells(rows: SheetRow[]): number {
@@ -82,7 +93,7 @@ function removeTrailingEmptyRows(text: string): string {
 export function readDelimitedText(text: string): Sheet {
   const lines = removeTrailingEmptyRows(text.replace(/\r{0,2}\n|\r/g, '\n'));
   const [delimiterLine = '', declaredDelimiter] = DELIMITER_LINE_PATTERN.exec(lines) ?? [];
-  const body = lines.slice(delimiterLine.length);
+  const body = lines.slice(delimiterLine.length).replace(CHAT_PREFIX_PATTERN, '');
   const rows = splitRows(body, declaredDelimiter ?? detectDelimiter(body));
   return { name: null, isHidden: false, rows };
 }

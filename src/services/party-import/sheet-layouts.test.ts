@@ -74,6 +74,17 @@ describe('delimited text', () => {
     expect(rows.map((row) => row[1])).toEqual(['Kaveri Medicals', '5 Star Bakery']);
   });
 
+  it.each([
+    ['without delimiters', 'Leh Stores 38AAACU5552C1ZG regular'],
+    ['with a GSTIN label', 'Leh Stores GSTIN-38AAACU5552C1ZG Regular'],
+    ['copied from a chat', '[08/01, 10:15 am] Pooja: Leh Stores 38AAACU5552C1ZG Regular'],
+    ['of an exported chat', '08/01/2027, 10:15 - Pooja: Leh Stores, 38AAACU5552C1ZG, Regular'],
+  ])('reads a line %s', async (_description, text) => {
+    expect(await listPartyRows(text)).toEqual([
+      ['READY', 'Leh Stores', '38AAACU5552C1ZG', 'REGULAR'],
+    ]);
+  });
+
   it('reads a typed line that omits the GSTIN cell', async () => {
     const rows = await listPartyRows(`${KAVERI}\nLeh Stores, Composition`);
 
@@ -148,6 +159,21 @@ describe('column detection', () => {
     ],
     ['a label that is also a value', 'Name,Active\nLeh Stores,Y\nKaveri,N', { name: 0, active: 1 }],
     ['GST ID as the GSTIN', 'Name,GST ID\nLeh Stores,38AAACU5552C1ZG', { name: 0, gstin: 1 }],
+    ['Account Name as the name', 'Account Name,Area\nRavi Shah,Fort', { name: 0 }],
+    ['the portal’s field names', 'lgnm,tradeNam\nRavi Shah,Leh', { name: 1, alternateName: 0 }],
+    [
+      'the new GSTIN over the old',
+      'Name,Old GST No,New GST No\nLeh,27AAPFU0939F1ZV,38AAACU5552C1ZG',
+      { name: 0, gstin: 2 },
+    ],
+    [
+      'the frequency of GSTR-3B over that of GSTR-1',
+      'Name,GSTIN,GSTR-1,GSTR-3B\nLeh,,Monthly,Quarterly',
+      { name: 0, gstin: 1, filingFrequency: 3 },
+    ],
+    ['Remarks as the dealer type', 'Name,Remarks\nLeh,Composition', { name: 0, dealerType: 1 }],
+    ['a business over a passphrase', 'Open Sesame Now,Leh Stores,Reg', { name: 1, dealerType: 2 }],
+    ['a person over credentials', 'ravi_38,Ravi@2027,Ravi Shah,Reg', { name: 2, dealerType: 3 }],
     ['a one-word name', 'Kaveri,Regular', { name: 0, dealerType: 1 }],
   ])('maps %s', async (_description, text, expectedMapping) => {
     expect((await readLayout(text)).mapping).toEqual(expectedMapping);
@@ -160,6 +186,7 @@ describe('column detection', () => {
     ['Business Type', 'Company'],
     ['Fee cycle', 'Quarterly'],
     ['Billing type', 'Regular'],
+    ['Invoice type', 'Regular'],
     ['DSC status', 'Active'],
     ['City', 'Delhi'],
     ['Gender', 'M'],
@@ -175,10 +202,19 @@ describe('column detection', () => {
     ['a labelled passphrase', 'GSTIN,GST-PASS\n38AAACU5552C1ZG,Open Sesame Now'],
     ['a labelled user name', 'GSTIN,GSTUSERNAME\n38AAACU5552C1ZG,Leh Stores'],
     ['unlabelled credentials', '38AAACU5552C1ZG,leh_stores38,Leh@9876543210'],
+    ['an abbreviated password label', 'GSTIN,P/W\n38AAACU5552C1ZG,Leh Stores 38'],
+    ['an unlabelled passphrase', '38AAACU5552C1ZG,Open Sesame Now'],
     ['an unlabelled one-word password', '38AAACU5552C1ZG,Welcome'],
   ])('maps nothing to %s', async (_description, text) => {
     expect((await readLayout(text)).mapping).toEqual({ gstin: 0 });
   });
+
+  it.each(['Open Sesame Now,Ravi Shah,Regular', 'Open Sesame Now,38AAACU5552C1ZG,Ravi Shah'])(
+    'does not choose between the passphrase and the name in %s',
+    async (text) => {
+      expect((await readLayout(text)).mapping.name).toBeUndefined();
+    },
+  );
 
   it('unmaps the field that read a remapped column', async () => {
     const layout = await readLayout(`${HEADER}\n${KAVERI}`);

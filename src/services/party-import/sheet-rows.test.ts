@@ -52,6 +52,7 @@ describe('ready rows', () => {
       { GSTIN: '38AAACU5552C1ZG', 'GSTIN 2': '27AAPFU0939F1ZV' },
       'another GSTIN, in column D, is not imported',
     ],
+    [{ Mobile: '080-23456789' }, 'the landline number “080-23456789” is left out'],
     [{ Mobile: '9876543210 / 9822012345' }, 'only the first mobile number is kept'],
   ])('warns about %j', async (cells, warning) => {
     expect((await previewRow(cells)).readyRows).toMatchObject([{ messages: [warning] }]);
@@ -72,6 +73,53 @@ describe('ready rows', () => {
   });
 });
 
+describe('a scheme that is stated outside the row', () => {
+  const LEH = 'Leh Stores,38AAACU5552C1ZG';
+  const COMPOSITION_ROW = 'Kaveri Medicals,,Composition';
+
+  it.each([
+    ['a section heading', `Name,GSTIN\nComposition dealers\n${LEH}`, 'COMPOSITION'],
+    ['a title', `List of Regular clients\nFY 2027-28\nName,GSTIN\n${LEH}`, 'REGULAR'],
+    ['a ditto mark', `${HEADER}\n${COMPOSITION_ROW}\n${LEH},-do-`, 'COMPOSITION'],
+    ['No under the label Composition', `Name,GSTIN,Composition (Y/N)\n${LEH},N`, 'REGULAR'],
+    [
+      'Registered beside Composition',
+      `${HEADER}\n${LEH},Registered\n${COMPOSITION_ROW}`,
+      'REGULAR',
+    ],
+  ])('takes the dealer type from %s', async (_description, text, dealerType) => {
+    const { readyRows } = await previewSheet(text);
+
+    expect(readyRows.map(({ values }) => values)).toContainEqual(
+      expect.objectContaining({ name: 'Leh Stores', dealerType }),
+    );
+  });
+
+  it.each([
+    ['an earlier section', `Name,GSTIN\nComposition\nOthers\n${LEH}`],
+    ['an index letter', `Name,GSTIN\nC\n${LEH}`],
+    ['a title, when the sheet has a column for it', `Regular\n${HEADER}\n${LEH},`],
+    ['Registered alone', `${HEADER}\n${LEH},Registered`],
+    ['Registered beside Regular', `${HEADER}\n${COMPOSITION_ROW}\n${KAVERI}\n${LEH},Registered`],
+  ])('takes no dealer type from %s', async (_description, text) => {
+    expect((await previewSheet(text)).invalidRows).toMatchObject([
+      { messages: ['dealer type is empty'] },
+    ]);
+  });
+
+  it('takes the frequency from a section heading', async () => {
+    const { readyRows } = await previewSheet(`${HEADER}\nQUARTERLY\n${KAVERI}`);
+
+    expect(readyRows).toMatchObject([{ values: { filingFrequency: 'QUARTERLY' } }]);
+  });
+
+  it('takes the frequency from the name of the sheet', async () => {
+    const { readyRows } = await previewSheet(await buildWorkbook({ QRMP: [KAVERI.split(',')] }));
+
+    expect(readyRows).toMatchObject([{ values: { filingFrequency: 'QUARTERLY' } }]);
+  });
+});
+
 describe('rows to check', () => {
   it.each([
     [{ Name: '' }, 'name is empty'],
@@ -79,7 +127,7 @@ describe('rows to check', () => {
     [{ Name: '???? ????' }, 'name has lost characters; save the original as .xlsx or CSV UTF-8'],
     [
       { Name: 'Leh 38AAACU5552C1ZG' },
-      'name contains a GSTIN; separate the columns with commas or tabs',
+      'name contains a GSTIN; type one party a line, with commas between details',
     ],
     [{ GSTIN: '38AAACU5552C1Z' }, 'GSTIN has 14 characters'],
     [{ GSTIN: '06DELI09652G1DA' }, 'GSTIN should have letters and digits as in 27ABCDE1234F1Z0'],
@@ -106,6 +154,18 @@ describe('rows to check', () => {
     const preview = await previewRow({ 'Dealer type': 'Casual' }, { defaultDealerType: 'REGULAR' });
 
     expect(preview.readyRows).toEqual([]);
+  });
+
+  it('does not skip an undelimited line among delimited ones', async () => {
+    const text = `${HEADER}\n${KAVERI}\nLeh Stores 38AAACU5552C1ZG Regular`;
+
+    expect((await previewSheet(text)).invalidRows).toMatchObject([{ rowNumber: 3 }]);
+  });
+
+  it('ignores a row that has only cleared checkboxes', async () => {
+    const text = 'Name,GSTIN,Composition\nLeh Stores,,TRUE\n,,FALSE';
+
+    expect((await previewSheet(text)).invalidRows).toEqual([]);
   });
 
   it('rejects a row whose name has an unquoted comma', async () => {

@@ -7,7 +7,8 @@ describe('listMobileNumbers', () => {
     '9.876543210E+09',
     '९८७६५४३२१०',
     '9876543210 (Ramesh)',
-    '022-23456789 / 98765 43210',
+    '080-23456789 / 98765 43210',
+    '0987-654-3210',
   ])('finds one number in %s', (cell) => {
     expect(listMobileNumbers(cell)).toEqual(['9876543210']);
   });
@@ -21,6 +22,13 @@ describe('listMobileNumbers', () => {
 
   it.each(['9.87654E+09', '9,19877E+11', '987654321', '98765432101'])(
     'finds none in %s',
+    (cell) => {
+      expect(listMobileNumbers(cell)).toEqual([]);
+    },
+  );
+
+  it.each(['080-23456789', '(0712) 2345678', '+91 79 2658 1234'])(
+    'does not read the landline number %s as a mobile number',
     (cell) => {
       expect(listMobileNumbers(cell)).toEqual([]);
     },

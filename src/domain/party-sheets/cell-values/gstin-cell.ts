@@ -2,7 +2,7 @@ import { isPlaceholder, splitWords } from '../cell-text';
 import { parseSchemeCell } from './scheme-cell';
 
 /** The shape that every dealer type's GSTIN has. */
-const GSTIN_PATTERN = /\d{2}[A-Z]{4}[A-Z\d]\d{4}[A-Z][A-Z\d]{3}/i;
+export const GSTIN_PATTERN = /\d{2}[A-Z]{4}[A-Z\d]\d{4}[A-Z][A-Z\d]{3}/i;
 const LABEL_PATTERN = /^GST(IN)?(NO)?/;
 const NOT_ISSUED_PATTERN = /^(applied( for)?|pending|awaited|(in|under) process)$/i;
 

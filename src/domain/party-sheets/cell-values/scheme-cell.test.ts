@@ -7,13 +7,16 @@ describe('parseSchemeCell', () => {
     ['business_gst', 'REGULAR'],
     ['Registered Business - Regular', 'REGULAR'],
     ['नियमित', 'REGULAR'],
+    ['Non-composition', 'REGULAR'],
     ['Comp', 'COMPOSITION'],
+    ['Composition 1%', 'COMPOSITION'],
     ['Composite', 'COMPOSITION'],
     ['CMP-08', 'COMPOSITION'],
     ['business_registered_composition', 'COMPOSITION'],
     ['कंपोज़िशन', 'COMPOSITION'],
     ['Tax Deductor', 'TDS'],
     ['E-commerce operator', 'TCS'],
+    ['Tax Collector (Electronic Commerce Operator)', 'TCS'],
     ['Input Service Distributor (ISD)', 'ISD'],
     ['Unregistered/Consumer', 'UNREGISTERED'],
     ['Un-registered', 'UNREGISTERED'],
@@ -42,7 +45,7 @@ describe('parseSchemeCell', () => {
     expect(parseSchemeCell(cell)).toEqual({});
   });
 
-  it.each(['Company', 'Irregular', 'Non-composition', 'Regular/Composition', 'Regular till March'])(
+  it.each(['Company', 'Irregular', 'Regular/Composition', 'Regular till March'])(
     'does not recognize %s',
     (cell) => {
       expect(parseSchemeCell(cell)).toBeUndefined();

@@ -1,45 +1,22 @@
-import { maxBy, orderBy, uniq, uniqBy, without } from 'es-toolkit';
+import { maxBy, orderBy, uniq, without } from 'es-toolkit';
 
 import { parseSchemeCell } from '../cell-values/scheme-cell';
 import type { ColumnMapping, SheetField } from '../sheet-fields';
-import { isPersonLabel, isUnrelatedLabel, listLabelMatches } from './header-labels';
-import type { SheetColumn } from './sheet-columns';
+import { isUnrelatedLabel, listLabelMatches } from './header-labels';
+import { findNameColumnByValues, isFreeText } from './name-column';
+import { getShare, MIN_SHARE, type ColumnSample, type SheetColumn } from './sheet-columns';
 
-type Sample = SheetColumn['samples'][number];
-
-const MIN_SHARE = 0.5;
+const SCHEME_FIELDS: SheetField[] = ['dealerType', 'filingFrequency'];
 const VALUE_FIELDS: SheetField[] = [
   'gstin',
-  'dealerType',
-  'filingFrequency',
+  ...SCHEME_FIELDS,
   'state',
   'mobileNumber',
   'email',
   'active',
 ];
 
-/** Returns the fraction of the column's samples that satisfy `predicate`. */
-function getShare({ samples }: SheetColumn, predicate: (sample: Sample) => boolean): number {
-  return samples.filter(predicate).length / Math.max(samples.length, 1);
-}
-
-/** Excludes codes and dates, which are mostly digits. */
-function isFreeText({ text, field }: Sample): boolean {
-  const letterCount = text.match(/\p{L}/gu)?.length ?? 0;
-  const digitCount = text.match(/\d/g)?.length ?? 0;
-  return field === undefined && letterCount > digitCount;
-}
-
-function hasSeveralWords({ text }: Sample): boolean {
-  return /\s/.test(text);
-}
-
-/** Matches a phrase, a capitalized word, or a word in a script that has no capitals. */
-function isPlainName(sample: Sample): boolean {
-  return hasSeveralWords(sample) || /^[\p{Lu}\p{Lo}][\p{L}\p{M}]*$/u.test(sample.text);
-}
-
-function isScheme({ field }: Sample): boolean {
+function isScheme({ field }: ColumnSample): boolean {
   return field === 'dealerType' || field === 'filingFrequency';
 }
 
@@ -89,32 +66,6 @@ function findColumnByValues(columns: SheetColumn[], field: SheetField): SheetCol
   return maxBy(candidates, (column) => getFieldShare(column, field));
 }
 
-/**
- * User ids and passwords are single words. A column of single words is therefore accepted only when
- * it precedes the GSTIN or the dealer type, and each word is capitalized and has only letters.
- */
-function findNameColumnByValues(
-  columns: SheetColumn[],
-  { gstin, dealerType }: ColumnMapping,
-): SheetColumn | undefined {
-  const keyIndexes = [gstin, dealerType].filter((index) => index !== undefined);
-  const candidates = columns
-    .filter((column) => !isUnrelatedLabel(column.label) && hasFieldValues(column, 'name'))
-    .map((column) => ({
-      column,
-      isParty: !isPersonLabel(column.label),
-      isVaried: uniqBy(column.samples, ({ text }) => text).length > column.samples.length / 2,
-      isLeading: keyIndexes.length === 0 || column.index < Math.max(...keyIndexes),
-      hasPhrases: getShare(column, hasSeveralWords) >= MIN_SHARE,
-    }))
-    .filter(
-      ({ column, isLeading, hasPhrases }) =>
-        hasPhrases || (isLeading && column.samples.every(isPlainName)),
-    );
-  return orderBy(candidates, ['isParty', 'isLeading', 'isVaried', 'hasPhrases'], ['desc'])[0]
-    ?.column;
-}
-
 /** Maps by label first, then by values. Notes are mapped only by label. */
 export function detectColumnMapping(columns: SheetColumn[]): ColumnMapping {
   const mapping: ColumnMapping = {};
@@ -128,9 +79,11 @@ export function detectColumnMapping(columns: SheetColumn[]): ColumnMapping {
 
   mapField('name', findColumnByLabel(unmappedColumns, 'name'));
   mapField('alternateName', findColumnByLabel(unmappedColumns, 'name'));
-  mapField('notes', findColumnByLabel(unmappedColumns, 'notes'));
   for (const field of VALUE_FIELDS) mapField(field, findColumnByLabel(unmappedColumns, field));
+  // A column labelled "Remarks" can contain the scheme instead of notes.
+  for (const field of SCHEME_FIELDS) mapField(field, findColumnByValues(unmappedColumns, field));
+  mapField('notes', findColumnByLabel(unmappedColumns, 'notes'));
   for (const field of VALUE_FIELDS) mapField(field, findColumnByValues(unmappedColumns, field));
-  mapField('name', findNameColumnByValues(unmappedColumns, mapping));
+  mapField('name', findNameColumnByValues(unmappedColumns, mapping.gstin));
   return mapping;
 }

@@ -1,4 +1,7 @@
+import { uniq } from 'es-toolkit';
+
 import { splitWords } from '../cell-text';
+import { findGstin } from '../cell-values/gstin-cell';
 import type { SheetField } from '../sheet-fields';
 
 type LabelRule = {
@@ -15,18 +18,19 @@ type LabelMatch = Omit<LabelRule, 'pattern'> & { rank: number };
 /** Of a field's rules, the earlier one is preferred: Trade name, then Name, then Legal name. */
 // prettier-ignore
 const LABEL_RULES: LabelRule[] = [
-  { field: 'name', pattern: /^(trade|trading|display|firm|business|shop)name$|^name(firm|business|shop|concern)$|^(फर्म|दुकान|व्यापार)नाम$/ },
+  { field: 'name', pattern: /^(trade|trading|display|firm|business|shop)name?$|^name(firm|business|shop|concern)$|^(फर्म|दुकान|व्यापार)नाम$/ },
   { field: 'name', pattern: /^(party|dealer|taxpayer|firm)+name$|^name(party|dealer|taxpayer|firm)+$/ },
   { field: 'name', pattern: /^(company|organi[sz]ation)name$|^namecompany$/ },
   { field: 'name', pattern: /^(party)?(names?|naam)$|^(party|व्यापारी|कंपनी)?नाम$/ },
   { field: 'name', pattern: /^(party|particulars)$/, isAmbiguous: true },
-  { field: 'name', pattern: /^(trade(name)?)?(legal|registered)(name|trade|business)+$/ },
-  { field: 'name', pattern: /^(firm|company|dealer|taxpayer|accountname)$/, isAmbiguous: true },
+  { field: 'name', pattern: /^(trade(name)?)?(legal|registered)(name|trade|business)+$|^lgnm$/ },
+  { field: 'name', pattern: /^(firm|company|dealer|taxpayer|account(name)?)$/, isAmbiguous: true },
   { field: 'gstin', pattern: /^(party)?(gstin|gstn|gsttin|gstidentification)(uin|gstin)?$/ },
   { field: 'gstin', pattern: /^(party)?gst(in)?(reg|regn|registration)?(no|num|number|id)$|^जीएसटी(आईएन|एन|नंबर|नं|संख्या)$/ },
-  { field: 'gstin', pattern: /gstin|^(gst|जीएसटी)$/, isAmbiguous: true },
+  { field: 'gstin', pattern: /gst(in|no|num)|^(gst|जीएसटी)$/, isAmbiguous: true },
   { field: 'dealerType', pattern: /^(gst)?(dealer|registration|regn?|taxpayer)(type|category)|^type(dealer|registration|taxpayer)|^(डीलर|पंजीकरण|करदाता|व्यापारी)प्रकार$/ },
   { field: 'dealerType', pattern: /^gst(treatment|category|scheme)$|^(regular(or)?)?composition(dealer|scheme)?$/ },
+  { field: 'filingFrequency', pattern: /^(gstr)?3b/, isAmbiguous: true },
   { field: 'filingFrequency', pattern: /^(gst|gstr1|gstr3b)?(return)?(filing)?(frequency|freq|periodicity)|^(monthly(or)?)?quarterly$|^qrmp|आवृत्ति$/ },
   { field: 'dealerType', pattern: /(type|category|scheme|registration|प्रकार|श्रेणी|योजना)$/, isAmbiguous: true },
   { field: 'filingFrequency', pattern: /^(gst|return|filing|period|cycle|mq|अवधि)+$/, isAmbiguous: true },
@@ -45,10 +49,10 @@ const FILLER_WORDS = ['of', 'the', 's', 'का', 'की', 'के'];
 const PARTY_SYNONYM_PATTERN =
   /^((client|customer|vendor|supplier|assessee|ledger)s?|parties|entity|पार्टी|ग्राहक|क्लाइंट)/;
 const CREDENTIAL_PATTERN =
-  /pass(word|wd|code)|user(name|id)|log ?in|\b(pass|pwd?|psw|user|credentials?|otp|pin|secret)\b|^((gst|portal) )?id$|पासवर्ड|यूजर|लॉगिन/;
+  /pass(word|wd|code|phrase|key)|user(name|id)|log ?in|\b(pass|p ?wd?|pswd?|user|credentials?|otp|pin|secret)\b|^((gst|portal) )?id$|पासवर्ड|यूजर|लॉगिन/;
 /** Columns whose values can look like a field's: a city like a state, a fee cycle like a frequency. */
 const UNRELATED_PATTERN =
-  /\b(address|city|district|country|pan|tan|aadhaa?r|bank|account|a c|ifsc|fees?|billing|payment|amount|turnover|tds|itr|dsc|date|group|staff|assigned|(s|sr|sl|serial) no)\b|पता|शहर/;
+  /\b(address|city|district|country|pan|tan|aadhaa?r|bank|account (no|number|type)|a c|ifsc|fees?|billing|payment|amount|turnover|tds|itr|dsc|date|group|staff|assigned|invoice|voucher|old|previous|gender|grade|d c|dr cr|(s|sr|sl|serial) no)\b|पता|शहर/;
 
 function splitLabel(label: string): string[] {
   return splitWords(label.replace(/([a-z])([A-Z])/g, '$1 $2'));
@@ -73,7 +77,7 @@ export function isUnrelatedLabel(label: string): boolean {
 
 /** Lists the fields that `label` can name, best first. */
 export function listLabelMatches(label: string): LabelMatch[] {
-  if (label === '' || isCredentialLabel(label)) return [];
+  if (label === '' || isCredentialLabel(label) || findGstin(label)) return [];
   const key = toLabelKey(label);
   const matches = LABEL_RULES.flatMap(({ pattern, field, isAmbiguous }, rank) =>
     pattern.test(key) ? [{ field, isAmbiguous, rank }] : [],
@@ -81,9 +85,9 @@ export function listLabelMatches(label: string): LabelMatch[] {
   return matches.filter(({ isAmbiguous }) => !(isAmbiguous && isUnrelatedLabel(label)));
 }
 
-/** Counts the distinct fields that `labels` name. */
-export function countLabelledFields(labels: string[]): number {
-  return new Set(labels.flatMap((label) => listLabelMatches(label)[0]?.field ?? [])).size;
+/** Lists the distinct fields that `labels` name. */
+export function listLabelledFields(labels: string[]): SheetField[] {
+  return uniq(labels.flatMap((label) => listLabelMatches(label)[0]?.field ?? []));
 }
 
 /** Whether `label` names a person connected with the party, such as its contact. */

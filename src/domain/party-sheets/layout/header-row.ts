@@ -4,11 +4,11 @@ import { isGstinCell, parseGstinCell } from '../cell-values/gstin-cell';
 import { findValueField } from '../cell-values/value-field';
 import { listFilledCells, MAX_HEADER_ROW_NUMBER, type SheetRow } from '../sheet';
 import {
-  countLabelledFields,
   isCredentialLabel,
   isKnownLabel,
   isPersonLabel,
   isUnrelatedLabel,
+  listLabelledFields,
   listLabelMatches,
 } from './header-labels';
 
@@ -31,10 +31,11 @@ function countValues(row: SheetRow): number {
 /** Counts the fields that `row` names, or returns 0 when it is a row of data. */
 export function countHeaderFields(row: SheetRow): number {
   if (row.some(isGstinCell)) return 0;
-  const fieldCount = countLabelledFields(row.filter((cell) => !findValueField(cell)));
+  const fields = listLabelledFields(row.filter((cell) => !findValueField(cell)));
   // "Active" and "QRMP" are both labels and values.
   const hasOnlyLabels = listFilledCells(row).every((cell) => listLabelMatches(cell).length > 0);
-  return hasOnlyLabels || fieldCount > countValues(row) ? fieldCount : 0;
+  const hasKeyLabels = fields.includes('name') && fields.includes('gstin');
+  return hasOnlyLabels || hasKeyLabels || fields.length > countValues(row) ? fields.length : 0;
 }
 
 /** A row that names only one field could be a party, so it counts only above all the values. */
@@ -63,7 +64,7 @@ function qualifyLabel(groupLabel: string, label: string): string {
   const fullLabel = `${groupLabel} ${label}`.trim();
   const isOtherName =
     /name/i.test(label) && (isPersonLabel(groupLabel) || isUnrelatedLabel(groupLabel));
-  const isQualified = countLabelledFields([fullLabel]) > 0 || isCredentialLabel(fullLabel);
+  const isQualified = listLabelMatches(fullLabel).length > 0 || isCredentialLabel(fullLabel);
   return isQualified || isOtherName ? fullLabel : label;
 }
 
@@ -77,7 +78,7 @@ function mergeLabels(upperRow: SheetRow, lowerRow: SheetRow): string[] {
   });
 }
 
-/** Finds labels in any language by the word that stands directly above the first GSTIN. */
+/** Finds labels in any language by the word directly above the first GSTIN. */
 function findHeaderByPosition(rows: SheetRow[]): SheetHeader {
   const firstPartyIndex = rows.findIndex((row) => row.some(isGstinCell));
   const gstinIndex = rows[firstPartyIndex]?.findIndex(isGstinCell) ?? 0;
@@ -100,5 +101,5 @@ export function findHeader(sheetRows: SheetRow[]): SheetHeader {
       : [];
   });
   const headers = [...twoRowHeaders, { labels: rows[rowIndex] ?? [], rowNumber: rowIndex + 1 }];
-  return maxBy(headers, ({ labels }) => countLabelledFields(labels)) ?? NO_HEADER;
+  return maxBy(headers, ({ labels }) => listLabelledFields(labels).length) ?? NO_HEADER;
 }

@@ -2,7 +2,7 @@ import { isGstinCell } from '../cell-values/gstin-cell';
 import { parseSchemeCell } from '../cell-values/scheme-cell';
 import { listLabelMatches } from '../layout/header-labels';
 import { countHeaderFields } from '../layout/header-row';
-import { listFilledCells, type SheetRow } from '../sheet';
+import { hasContent, listFilledCells, type SheetRow } from '../sheet';
 import type { RowCells } from './row-cells';
 
 const TOTAL_PATTERN =
@@ -10,8 +10,13 @@ const TOTAL_PATTERN =
 const FOOTNOTE_PATTERN =
   /^(\*|# |\/\/|(notes?|source|n\.?b\.?) ?[:-]|(prepared|generated|exported|printed|(last )?updated) ?(by|on|at|from|:)|page \d|end of )/i;
 
-function hasGstinOrDealerType(cells: RowCells): boolean {
+export function hasGstinOrDealerType(cells: RowCells): boolean {
   return isGstinCell(cells.gstin) || parseSchemeCell(cells.dealerType)?.dealerType !== undefined;
+}
+
+/** A column of checkboxes has the value FALSE in every unused row. */
+export function isEmptyRow(row: SheetRow, cells: RowCells): boolean {
+  return !hasContent(Object.values(cells)) || row.every((cell) => /^(false)?$/i.test(cell));
 }
 
 /** Sorting a sheet can move its header below some parties. Every other row above it is a title. */

@@ -1,19 +1,30 @@
-import { delay, median } from 'es-toolkit';
+import { delay, median, omit } from 'es-toolkit';
 
 import type { ProgressListener } from '../../backup/validate-backup';
+import { isDittoMark } from '../cell-text';
 import { findGstin } from '../cell-values/gstin-cell';
+import type { StatedScheme } from '../cell-values/scheme-cell';
 import type { SheetLayout } from '../layout/sheet-layout';
 import { formatColumnLetter, hasContent, MAX_HEADER_ROW_NUMBER, type SheetRow } from '../sheet';
 import type { ImportRow, RowOptions } from './import-row';
-import { findNonPartyReason, isTitleRow } from './non-party-rows';
+import { findNonPartyReason, isEmptyRow, isTitleRow } from './non-party-rows';
 import { readDraft } from './read-draft';
-import { getRowCells } from './row-cells';
+import { getRowCells, type RowCells } from './row-cells';
+import { findSectionScheme, getTitleScheme } from './section-headings';
 import { validateRow } from './validate-row';
 
 const ROWS_PER_CHUNK = 250;
 const EXTRA_CELLS_ERROR = 'has more cells than the header; put text with a comma in quotes';
 
 type RowParser = { layout: SheetLayout; options: RowOptions; expectedCellCount: number };
+
+type SourceRow = {
+  rowNumber: number;
+  row: SheetRow;
+  cells: RowCells;
+  /** What the nearest heading above the row, or else the sheet's name, states. */
+  sectionScheme: StatedScheme;
+};
 
 /** An unquoted delimiter inside a value gives its row more cells than this count. */
 function getExpectedCellCount({ sheet, header }: SheetLayout): number {
@@ -33,17 +44,22 @@ function listUnreadGstinWarnings(row: SheetRow, { columns, mapping }: SheetLayou
     .map(({ index }) => `another GSTIN, in column ${formatColumnLetter(index)}, is not imported`);
 }
 
-/** Returns `undefined` for the header, a title and a row whose mapped cells are all empty. */
+function expandDittoMarks(row: SheetRow, previousRow: SheetRow): SheetRow {
+  return row.map((cell, index) => (isDittoMark(cell) ? (previousRow[index] ?? '') : cell));
+}
+
+/** Returns `undefined` for the header, a title and an empty row. */
 function parseRow(
-  rowNumber: number,
+  { rowNumber, row, cells, sectionScheme }: SourceRow,
   { layout, options, expectedCellCount }: RowParser,
 ): ImportRow | undefined {
-  const row = layout.sheet.rows[rowNumber - 1] ?? [];
-  const cells = getRowCells(row, layout);
-  if (rowNumber === layout.header.rowNumber || !hasContent(Object.values(cells))) return undefined;
+  if (rowNumber === layout.header.rowNumber || isEmptyRow(row, cells)) return undefined;
   if (rowNumber < layout.header.rowNumber && isTitleRow(cells)) return undefined;
 
-  const reading = readDraft(cells);
+  // An empty cell in a dealer type column is an omission, which a heading must not fill.
+  const hasDealerTypeColumn = layout.mapping.dealerType !== undefined;
+  const fallbackScheme = hasDealerTypeColumn ? omit(sectionScheme, ['dealerType']) : sectionScheme;
+  const reading = readDraft(cells, fallbackScheme);
   const exclusionReason = reading.isUnregistered
     ? 'not registered for GST'
     : findNonPartyReason(row, cells);
@@ -57,7 +73,7 @@ function parseRow(
   return validateRow(rowNumber, { ...reading, errors, warnings }, options);
 }
 
-/** Parses each row on its own, yielding to the event loop between chunks. */
+/** Parses the rows in order, yielding to the event loop between chunks. */
 export async function parseRows(
   layout: SheetLayout,
   options: RowOptions,
@@ -65,14 +81,24 @@ export async function parseRows(
 ): Promise<ImportRow[]> {
   const parser = { layout, options, expectedCellCount: getExpectedCellCount(layout) };
   const rowCount = layout.sheet.rows.length;
-  const rows: ImportRow[] = [];
+  const importRows: ImportRow[] = [];
+  let previousRow: SheetRow = [];
+  let sectionScheme = getTitleScheme(layout);
+
   for (let rowNumber = 1; rowNumber <= rowCount; rowNumber += 1) {
-    const row = parseRow(rowNumber, parser);
-    if (row) rows.push(row);
+    const row = expandDittoMarks(layout.sheet.rows[rowNumber - 1] ?? [], previousRow);
+    const cells = getRowCells(row, layout);
+    previousRow = row;
+    if (rowNumber > layout.header.rowNumber) {
+      sectionScheme = findSectionScheme(row, cells) ?? sectionScheme;
+    }
+
+    const importRow = parseRow({ rowNumber, row, cells, sectionScheme }, parser);
+    if (importRow) importRows.push(importRow);
     if (rowNumber % ROWS_PER_CHUNK === 0) {
       onProgress?.(rowNumber / rowCount);
       await delay(0);
     }
   }
-  return rows;
+  return importRows;
 }

@@ -5,7 +5,7 @@ import { DEFAULT_PARTY_VALUES } from '../../parties/party';
 import { findState, type StateCode } from '../../parties/states';
 import { isPlaceholder } from '../cell-text';
 import { parseBooleanCell, parseRegistrationStatusCell } from '../cell-values/boolean-cells';
-import { listEmails, listMobileNumbers } from '../cell-values/contact-cells';
+import { isLandlineNumber, listEmails, listMobileNumbers } from '../cell-values/contact-cells';
 import { findGstin, isUnregisteredMarker, parseGstinCell } from '../cell-values/gstin-cell';
 import { parseSchemeCell, type StatedScheme } from '../cell-values/scheme-cell';
 import { parseStateCell } from '../cell-values/state-cell';
@@ -33,19 +33,25 @@ function readName(value: string, gstin: string | null): Reading<string> {
   }
   const gstinInName = findGstin(value);
   return gstinInName && gstinInName !== gstin
-    ? { value, error: 'name contains a GSTIN; separate the columns with commas or tabs' }
+    ? { value, error: 'name contains a GSTIN; type one party a line, with commas between details' }
     : { value };
 }
 
-/** Either cell can state both the dealer type and the frequency. */
-function readScheme({ dealerType, filingFrequency }: RowCells): Reading<StatedScheme> {
+/** Either cell can state both the dealer type and the frequency. They override `fallbackScheme`. */
+function readScheme(
+  { dealerType, filingFrequency }: RowCells,
+  fallbackScheme: StatedScheme,
+): Reading<StatedScheme> {
   const typeScheme = parseSchemeCell(dealerType);
   const frequencyScheme = parseSchemeCell(filingFrequency);
   const dealerTypes = uniq(compact([typeScheme?.dealerType, frequencyScheme?.dealerType]));
   const frequencies = uniq(
     compact([frequencyScheme?.filingFrequency, typeScheme?.filingFrequency]),
   );
-  const value = { dealerType: dealerTypes[0], filingFrequency: frequencies[0] };
+  const value = {
+    dealerType: dealerTypes[0] ?? fallbackScheme.dealerType,
+    filingFrequency: frequencies[0] ?? fallbackScheme.filingFrequency,
+  };
 
   if (!typeScheme) return { value, error: formatUnrecognized('dealer type', dealerType) };
   if (dealerTypes.length > 1 || frequencies.length > 1) {
@@ -84,6 +90,12 @@ function readFirstValue(
     : { value };
 }
 
+function readMobileNumber(cell: string): Reading<string | null> {
+  return isLandlineNumber(cell)
+    ? { value: null, warning: `the landline number ${quoteCell(cell)} is left out` }
+    : readFirstValue(cell, listMobileNumbers, 'mobile number');
+}
+
 function readActive(cell: string): Reading<boolean> {
   const value = cell === '' || (parseBooleanCell(cell) ?? parseRegistrationStatusCell(cell));
   return value === undefined
@@ -92,12 +104,12 @@ function readActive(cell: string): Reading<boolean> {
 }
 
 /** Converts the text of a row to party values, without validating them. */
-export function readDraft(cells: RowCells): DraftReading {
+export function readDraft(cells: RowCells, fallbackScheme: StatedScheme): DraftReading {
   const gstin = parseGstinCell(cells.gstin);
   const name = readName(cells.name, gstin);
-  const scheme = readScheme(cells);
+  const scheme = readScheme(cells, fallbackScheme);
   const state = readState(cells.state, gstin);
-  const mobileNumber = readFirstValue(cells.mobileNumber, listMobileNumbers, 'mobile number');
+  const mobileNumber = readMobileNumber(cells.mobileNumber);
   const email = readFirstValue(cells.email, listEmails, 'email');
   const active = readActive(cells.active);
   const readings = [name, scheme, state, mobileNumber, email, active];
