@@ -1,8 +1,22 @@
-import { desc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  isNotNull,
+  lt,
+  max,
+  min,
+  type SQL,
+} from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
+import type { IsoInstant } from '../domain/calendar/dates';
 import type { Party } from '../domain/parties/party';
 import type { PartyIdentity } from '../domain/party-sheets/import-preview';
+import type { InstantRange } from '../domain/tasks/history-export';
 import type { Task } from '../domain/tasks/task';
 import type { Database } from './database';
 import { parties, tasks } from './schema';
@@ -31,14 +45,32 @@ export function selectPartiesByName(database: Database): Party[] {
   return database.select().from(parties).orderBy(partyNameOrder).all();
 }
 
-/** Returns the closed tasks that are not pruned, newest first. */
-export function selectFilingRecords(database: Database): FilingRecord[] {
+function isCompletedInRange({ startInstant, endInstant }: InstantRange): SQL | undefined {
+  return and(gte(tasks.completedAt, startInstant), lt(tasks.completedAt, endInstant));
+}
+
+/** Returns the earliest and the latest `completedAt`, or no element when History is empty. */
+export function selectCompletionBounds(database: Database): IsoInstant[] {
+  // SQLite reads `min` or `max` from the index only when the query has no other aggregate.
+  return [min(tasks.completedAt), max(tasks.completedAt)].flatMap((instant) => {
+    const row = database.select({ instant }).from(tasks).where(isNotNull(tasks.completedAt)).get();
+    return row?.instant ?? [];
+  });
+}
+
+export function countFilingRecords(database: Database, range: InstantRange): number {
+  const query = database.select({ recordCount: count() }).from(tasks);
+  return query.where(isCompletedInRange(range)).get()?.recordCount ?? 0;
+}
+
+/** Returns the tasks that were closed in `range` and are not pruned, newest first. */
+export function selectFilingRecords(database: Database, range: InstantRange): FilingRecord[] {
   const taskColumns = pick(getTableColumns(tasks), FILING_RECORD_FIELDS);
   return database
     .select({ ...taskColumns, name: parties.name, gstin: parties.gstin })
     .from(tasks)
     .innerJoin(parties, eq(parties.id, tasks.partyId))
-    .where(isNotNull(tasks.completedAt))
+    .where(isCompletedInRange(range))
     .orderBy(desc(tasks.completedAt))
     .all();
 }

@@ -1,12 +1,19 @@
+import type { Period } from '../domain/calendar/periods';
+import type { HistoryYear } from '../domain/tasks/history-export';
 import type { RegisterScope } from '../domain/tasks/register';
-import { exportHistory } from '../services/sheet-exports/export-history';
+import { exportHistory, listHistoryYears } from '../services/sheet-exports/export-history';
 import { exportPartyList, exportPartyTemplate } from '../services/sheet-exports/export-party-list';
 import { exportRegister } from '../services/sheet-exports/export-register';
 import { useServiceMutation, type ServiceMutation } from './use-service-mutation';
+import { useServiceQuery } from './use-service-query';
 
 const EXPORT_OPTIONS = { isLongRunning: true, errorMessage: 'Could not export, try again' };
 
-export function useExportHistory(): ServiceMutation<void> {
+export function useHistoryYears(): HistoryYear[] | undefined {
+  return useServiceQuery(['history-years'], listHistoryYears);
+}
+
+export function useExportHistory(): ServiceMutation<Period> {
   return useServiceMutation(exportHistory, EXPORT_OPTIONS);
 }
 

@@ -4,41 +4,24 @@ import { router, useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/buttons/icon-button';
 import { Banner } from '../../components/display/banner';
 import { DebouncedSearchField } from '../../components/inputs/debounced-search-field';
 import { AppList } from '../../components/layout/app-list';
 import { Screen } from '../../components/layout/screen';
 import { useScrollDivider } from '../../components/layout/use-scroll-divider';
 import { TabHeader } from '../../components/navigation/headers';
-import { ProgressDialog } from '../../components/overlays/progress-dialog';
 import { useHistoryDay, useHistoryEntries } from '../../query-hooks/history';
 import { useSettings } from '../../query-hooks/settings';
-import { useExportHistory } from '../../query-hooks/sheet-exports';
 import { useReopenTasks } from '../../query-hooks/task-edits';
 import { useToday } from '../../query-hooks/today';
 import { RETENTION_DAY_COUNT } from '../../services/tasks/prune-tasks';
 import { spacing } from '../../theme/tokens';
+import { HistoryExportButton } from '../history-export/history-export-button';
 import { HistoryEmptyState } from './history-empty-state';
 import { buildHistoryItems, type HistoryItem } from './history-items';
 import { HistoryRow } from './history-row';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
-
-function ExportButton(): ReactNode {
-  const exportHistory = useExportHistory();
-  return (
-    <>
-      <IconButton
-        hasBackground
-        icon="share-variant-outline"
-        label="Export History to Excel"
-        onPress={exportHistory.mutate}
-      />
-      {exportHistory.isPending && <ProgressDialog title="Preparing the History file" />}
-    </>
-  );
-}
 
 function AutoPruneNotice(): ReactNode {
   if (!useSettings().autoPrune) return null;
@@ -80,7 +63,7 @@ export function HistoryScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title="History">
-        {(hasSearchText || items.length > 0) && <ExportButton />}
+        {(hasSearchText || items.length > 0) && <HistoryExportButton />}
       </TabHeader>
       <View style={styles.search}>
         <DebouncedSearchField

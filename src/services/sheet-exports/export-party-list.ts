@@ -43,7 +43,7 @@ const TRACKING_START_COLUMN: PartyColumn = {
 export function exportPartyList(context: ServiceContext): Promise<void> {
   const today = getToday(context);
   return shareWorkbook(context, {
-    fileName: `gst-parties-${today}.xlsx`,
+    title: `GST parties ${today}`,
     sheetName: SHEET_NAME,
     columns: [...IMPORTABLE_COLUMNS, TRACKING_START_COLUMN],
     rows: selectPartiesByName(context.database).map((party) => ({
@@ -55,7 +55,7 @@ export function exportPartyList(context: ServiceContext): Promise<void> {
 
 export function exportPartyTemplate(context: ServiceContext): Promise<void> {
   return shareWorkbook(context, {
-    fileName: 'gst-parties-template.xlsx',
+    title: 'GST parties template',
     sheetName: SHEET_NAME,
     columns: IMPORTABLE_COLUMNS,
     rows: [],

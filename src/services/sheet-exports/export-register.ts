@@ -36,7 +36,7 @@ export function exportRegister(context: ServiceContext, scope: RegisterScope): P
     TASK_DISPLAY_STATUS_LABELS[getTaskDisplayStatus(task, today)];
 
   return shareWorkbook(context, {
-    fileName: `gst-register-${sheetName.toLowerCase().replace(/ /g, '-')}.xlsx`,
+    title: `GST register ${sheetName}`,
     sheetName,
     columns: [
       { title: 'Party', width: 32, getCell: ({ name }) => name },

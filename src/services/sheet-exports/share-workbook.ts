@@ -12,7 +12,8 @@ const MS_PER_MINUTE = 60_000;
 export type WorkbookColumn<Row> = { title: string; width: number; getCell: (row: Row) => Cell };
 
 type Workbook<Row> = {
-  fileName: string;
+  /** "GST parties" gives the file name `gst-parties.xlsx`. */
+  title: string;
   sheetName: string;
   columns: WorkbookColumn<Row>[];
   rows: Row[];
@@ -36,10 +37,10 @@ export function createDateTimeCell(instant: IsoInstant | null): Cell {
 /** Writes a one-sheet .xlsx file with a fixed header row and first column, and shares it. */
 export async function shareWorkbook<Row>(
   { fileStore }: ServiceContext,
-  { fileName, sheetName, columns, rows }: Workbook<Row>,
+  { title, sheetName, columns, rows }: Workbook<Row>,
 ): Promise<void> {
   const writeXlsxFile = loadXlsxWriter();
-  const headerCells = columns.map(({ title }): Cell => ({ value: title, fontWeight: 'bold' }));
+  const headerCells = columns.map((column): Cell => ({ value: column.title, fontWeight: 'bold' }));
   const bodyCells = rows.map((row) => columns.map(({ getCell }) => getCell(row)));
   const buffer = await writeXlsxFile([headerCells, ...bodyCells], {
     sheet: sheetName,
@@ -49,7 +50,7 @@ export async function shareWorkbook<Row>(
     stickyColumnsCount: 1,
   }).toArrayBuffer();
   await fileStore.shareFile({
-    name: fileName,
+    name: `${title.toLowerCase().replace(/ /g, '-')}.xlsx`,
     mimeType: XLSX_MIME_TYPE,
     content: new Uint8Array(buffer),
   });
