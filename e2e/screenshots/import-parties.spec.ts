@@ -66,7 +66,7 @@ test('pasted rows', async ({ page }) => {
 });
 
 test('no name column', async ({ page }) => {
-  await importFile(page, 'numbers.csv', '38AAACU5552C1ZG,Regular');
+  await importFile(page, 'clients.csv', '38AAACU5552C1ZG,Ravi Shah,Regular');
   await expect(page.getByText('Which column has the names?')).toBeVisible();
   await captureState(page, 'import-no-name-column');
 });

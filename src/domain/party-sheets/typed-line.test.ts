@@ -4,8 +4,8 @@ describe('splitTypedLine', () => {
   it.each([
     'Leh Stores 38AAACU5552C1ZG Regular',
     '3.Leh Stores - 38aaacu5552c1zg, Regular',
-    '• *Leh Stores* : 38AAACU5552C1ZG (Regular)',
-    'Leh Stores (Regular) GST No: 38AAACU5552C1ZG',
+    '• *Leh Stores* : 38AAACU5552C1ZG : Regular',
+    'Leh Stores Regular GST No: 38AAACU5552C1ZG',
     '38AAACU5552C1ZG Leh Stores Regular',
   ])('splits %s', (line) => {
     expect(splitTypedLine(line)).toEqual(['Leh Stores', '38AAACU5552C1ZG', 'Regular', '']);

@@ -19,6 +19,15 @@ async function openFile(content) {
   return context;
 }
 
+async function pasteText(text) {
+  const context = await createTestContext();
+  await renderApp(context, '/import-parties');
+  await pressControl(/Paste rows/);
+  await enterText('Rows', text);
+  await pressControl('Show preview');
+  return context;
+}
+
 async function fixGstin() {
   await pressControl(/Leh Stores/);
   await enterText('GSTIN (optional)', '38AAACU5552C1ZG');
@@ -75,17 +84,21 @@ describe('ImportPartiesScreen', () => {
   });
 
   it('gives pasted names the chosen dealer type', async () => {
-    const context = await createTestContext();
-    await renderApp(context, '/import-parties');
-    await pressControl(/Paste rows/);
-    await enterText('Rows', 'Leh Stores');
-    await pressControl('Show preview');
+    const context = await pasteText('Leh Stores');
 
     await pressControl(/^Dealer type/);
     await pressControl(/Composition/, 'radio');
     await pressControl('Add 1 party');
 
     expect(listSavedValues(context)).toMatchObject([{ dealerType: 'COMPOSITION' }]);
+  });
+
+  it('returns to pasted text that has no rows', async () => {
+    await pasteText('Name, GSTIN');
+
+    await pressControl('Edit the rows');
+
+    expect(screen.getByDisplayValue('Name, GSTIN')).toBeOnTheScreen();
   });
 
   it('turns GSTR-4 on from the preview', async () => {

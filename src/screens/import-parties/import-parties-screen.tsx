@@ -12,12 +12,13 @@ export function ImportPartiesScreen(): ReactNode {
   const reader = useSheetReader();
   const existingParties = usePartyIdentities();
   const [pastedText, setPastedText] = useState<string | null>(null);
+  const isPasted = pastedText !== null;
 
   function renderStep(): ReactNode {
     if (reader.parsedSheet && existingParties) {
       return (
         <SheetReview
-          isPasted={pastedText !== null}
+          isPasted={isPasted}
           parsedSheet={reader.parsedSheet}
           existingParties={existingParties}
           onChange={reader.parseSheet}
@@ -27,10 +28,15 @@ export function ImportPartiesScreen(): ReactNode {
     }
     if (reader.error) {
       return (
-        <UnreadableStep error={reader.error} onPickFile={reader.pickFile} onBack={reader.reset} />
+        <UnreadableStep
+          error={reader.error}
+          isPasted={isPasted}
+          onPickFile={reader.pickFile}
+          onBack={reader.reset}
+        />
       );
     }
-    if (pastedText !== null) {
+    if (isPasted) {
       return (
         <PasteStep
           text={pastedText}

@@ -5,7 +5,6 @@ import { AppText } from '../../components/display/app-text';
 import type { SingleSelectProps } from '../../components/inputs/single-select';
 import { ListRow } from '../../components/layout/list-row';
 import { OptionSheet } from '../../components/overlays/option-sheet';
-import { spacing } from '../../theme/tokens';
 
 type Props<Value> = SingleSelectProps<Value> & { subtitle?: string };
 
@@ -14,11 +13,16 @@ export function OptionRow<Value>({ subtitle, ...selectProps }: Props<Value>): Re
   const { label, options, value } = selectProps;
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
+  const description = selectedOption?.description !== undefined && (
+    <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+      {selectedOption.description}
+    </AppText>
+  );
   return (
     <>
       <ListRow
         title={label}
-        subtitle={subtitle ?? selectedOption?.description}
+        subtitle={subtitle ?? description}
         trailing={
           <AppText
             variant="caption"
@@ -39,5 +43,5 @@ export function OptionRow<Value>({ subtitle, ...selectProps }: Props<Value>): Re
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '40%', marginRight: -spacing.sm, textAlign: 'right' },
+  value: { maxWidth: '34%', textAlign: 'right' },
 });

@@ -22,7 +22,7 @@ type GridRowProps = LayoutProps & {
   children?: ReactNode;
 };
 
-/** `children` fill the first cell, which stays in place by moving right as far as the row scrolls. */
+/** `children` fill the first cell, which is translated by `scrollOffset` and so appears fixed. */
 function GridRow({ geometry, scrollOffset, renderCell, children }: GridRowProps): ReactNode {
   const fixedCellStyle = {
     width: geometry.nameWidth,

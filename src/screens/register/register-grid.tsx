@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppList } from '../../components/layout/app-list';
 import { Card } from '../../components/layout/card';
 import {
   getFilingMonth,
@@ -15,7 +15,7 @@ import { spacing } from '../../theme/tokens';
 import { getGridGeometry } from './grid-geometry';
 import { GridHeaderRow, GridPartyRow } from './grid-rows';
 
-/** One vertical list inside a horizontal scroll view, so names and cells cannot fall out of line. */
+/** One vertical list inside a horizontal scroll view, so names and cells are always aligned. */
 export function RegisterGrid({ returnType, startYear }: RegisterScope): ReactNode {
   const today = useToday();
   const { rows, loadNextPage } = useRegisterRows({ returnType, startYear });
@@ -50,7 +50,7 @@ export function RegisterGrid({ returnType, startYear }: RegisterScope): ReactNod
       >
         <View style={{ width: geometry.contentWidth }}>
           <GridHeaderRow {...rowProps} />
-          <FlashList
+          <AppList
             data={rows}
             renderItem={({ item }) => <GridPartyRow row={item} {...rowProps} />}
             keyExtractor={(row) => row.id}

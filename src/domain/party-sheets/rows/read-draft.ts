@@ -15,6 +15,7 @@ import { formatUnrecognized, quoteCell } from './row-messages';
 
 /** What remains of text that was once saved or opened in the wrong encoding. */
 const GARBLED_TEXT_PATTERN = /\?\?|\uFFFD|à[¤¥]|â€|Ã[\x80-\xBF]/;
+const PASSWORD_PATTERN = /[a-z][@#$]\w*\d{3}/i;
 
 type Reading<Value> = { value: Value; error?: string; warning?: string };
 
@@ -31,6 +32,7 @@ function readName(value: string, gstin: string | null): Reading<string> {
   if (GARBLED_TEXT_PATTERN.test(value)) {
     return { value, error: 'name has lost characters; save the original as .xlsx or CSV UTF-8' };
   }
+  if (PASSWORD_PATTERN.test(value)) return { value, error: 'name seems to contain a password' };
   const gstinInName = findGstin(value);
   return gstinInName && gstinInName !== gstin
     ? { value, error: 'name contains a GSTIN; type one party a line, with commas between details' }

@@ -24,7 +24,6 @@ export function getTitleScheme({ sheet, header }: SheetLayout): StatedScheme {
 export function findSectionScheme(row: SheetRow, cells: RowCells): StatedScheme | undefined {
   const filledCells = listFilledCells(row);
   const text = filledCells.join(' ');
-  const isHeading =
-    !hasGstinOrDealerType(cells) && (filledCells.length === 1 || SCHEME_WORD_PATTERN.test(text));
-  return isHeading ? (parseHeading(text) ?? {}) : undefined;
+  const isPossibleHeading = filledCells.length === 1 || SCHEME_WORD_PATTERN.test(text);
+  return isPossibleHeading && !hasGstinOrDealerType(cells) ? (parseHeading(text) ?? {}) : undefined;
 }

@@ -51,7 +51,7 @@ export function ColumnsStep({
           <Banner
             icon="alert-circle-outline"
             title="Which column has the names?"
-            message="Choose it beside Name to see the preview."
+            message="Choose it beside Name. The app does not guess, in case a column has passwords."
           />
         )}
         <RowCard>

@@ -1,12 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from '../../../components/buttons/text-button';
 import { EmptyState, IconIllustration } from '../../../components/display/empty-state';
 import { FilterChips } from '../../../components/inputs/filter-chips';
+import { AppList } from '../../../components/layout/app-list';
 import { CardSegment } from '../../../components/layout/card';
 import { SectionHeader } from '../../../components/layout/section-header';
+import { useScrollDivider } from '../../../components/layout/use-scroll-divider';
 import type { ImportPreview } from '../../../domain/party-sheets/import-preview';
 import type { ImportRow } from '../../../domain/party-sheets/rows/import-row';
 import { spacing } from '../../../theme/tokens';
@@ -34,6 +35,7 @@ export function PreviewList({ preview, onPressRow, children }: Props): ReactNode
   const [filter, setFilter] = useState<PreviewFilter>('ALL');
   const items = useMemo(() => listPreviewItems(preview, filter), [preview, filter]);
   const filterOptions = useMemo(() => listFilterOptions(preview), [preview]);
+  const { divider, onScroll } = useScrollDivider();
 
   function renderItem({ item }: { item: PreviewItem }): ReactElement {
     return item.kind === 'HEADER' ? (
@@ -48,36 +50,38 @@ export function PreviewList({ preview, onPressRow, children }: Props): ReactNode
   }
 
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
-      // A fixed row moves to another section, and the list must not follow it there.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {children}
-          <FilterChips
-            label="Rows to show"
-            options={filterOptions}
-            value={filter}
-            onChange={setFilter}
-          />
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          illustration={<IconIllustration icon="table-search" />}
-          {...EMPTY_TEXTS[filter]}
-        >
-          {filter !== 'ALL' && (
-            <TextButton label="Show all rows" onPress={() => setFilter('ALL')} />
-          )}
-        </EmptyState>
-      }
-    />
+    <>
+      {divider}
+      <AppList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        onScroll={onScroll}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {children}
+            <FilterChips
+              label="Rows to show"
+              options={filterOptions}
+              value={filter}
+              onChange={setFilter}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<IconIllustration icon="table-search" />}
+            {...EMPTY_TEXTS[filter]}
+          >
+            {filter !== 'ALL' && (
+              <TextButton label="Show all rows" onPress={() => setFilter('ALL')} />
+            )}
+          </EmptyState>
+        }
+      />
+    </>
   );
 }
 

@@ -8,9 +8,9 @@ import { StepHeader } from '../step-header';
 
 const READ_FAILURE_MESSAGE = 'The file did not open. Save a copy on this phone and choose that.';
 
-type Props = { error: Error; onPickFile: () => void; onBack: () => void };
+type Props = { error: Error; isPasted: boolean; onPickFile: () => void; onBack: () => void };
 
-export function UnreadableStep({ error, onPickFile, onBack }: Props): ReactNode {
+export function UnreadableStep({ error, isPasted, onPickFile, onBack }: Props): ReactNode {
   return (
     <>
       <StepHeader onBack={onBack} />
@@ -20,7 +20,11 @@ export function UnreadableStep({ error, onPickFile, onBack }: Props): ReactNode 
           title="Could not read the list"
           message={error instanceof UnreadableSheetError ? error.userMessage : READ_FAILURE_MESSAGE}
         >
-          <Button icon="folder-open-outline" label="Choose another file" onPress={onPickFile} />
+          {isPasted ? (
+            <Button label="Edit the rows" onPress={onBack} />
+          ) : (
+            <Button icon="folder-open-outline" label="Choose another file" onPress={onPickFile} />
+          )}
         </EmptyState>
       </ScrollContent>
     </>
