@@ -15,18 +15,23 @@ function getSiren(page) {
   return page.getByRole('button', { name: /overdue or due today$/ });
 }
 
+/** Excludes the other tabs, which stay mounted and would otherwise match by role. */
+function getActiveElements(page) {
+  return page.locator(':not([inert] *)');
+}
+
 async function openParty(page, gstin) {
   await clickControl(page, 'Parties', 'tab');
   await page.getByRole('searchbox').fill(gstin);
-  await page
-    .getByRole('button', { name: gstin })
-    .and(page.locator(':not([inert] *)')) // Excludes the Dashboard, which stays mounted.
-    .click();
+  await page.getByRole('button', { name: gstin }).and(getActiveElements(page)).click();
 }
 
-async function completeGroup(page, taskCount, returnName) {
-  await clickControl(page, new RegExp(`^Select all ${taskCount}: ${returnName}`));
+async function completeOverdueTasks(page, taskCount) {
+  await getSiren(page).click();
+  await clickControl(page, 'Select');
+  await clickControl(page, 'Select all overdue returns');
   await clickControl(page, `Mark ${taskCount} done`);
+  await expect(getSiren(page)).toHaveAccessibleName('Nothing is overdue or due today');
 }
 
 /** Opens the briefing of `dueDate`, which must be the next notification, and completes its tasks. */
@@ -37,7 +42,8 @@ async function completeDueDate(page, dueDate, taskCount, returnName) {
     `${taskCount} returns due today: ${returnName}`,
   );
   await expect(getSiren(page)).toHaveAccessibleName(`${taskCount} returns overdue or due today`);
-  await completeGroup(page, taskCount, returnName);
+  await clickControl(page, new RegExp(`^Select all ${taskCount}: ${returnName}`));
+  await clickControl(page, `Mark ${taskCount} done`);
   await expect(getSiren(page)).toHaveAccessibleName('Nothing is overdue or due today');
 }
 
@@ -115,16 +121,27 @@ test('a practitioner tracks 300 parties from February to January', async ({ page
     await expect(page.getByRole('button', { name: 'Select all 2: GSTR-1' })).toBeVisible();
   });
 
-  await test.step('completes the backlog with the returns due on 11 February', async () => {
+  await test.step('completes 11 February except for the party with the backlog', async () => {
     await openNextNotification(page, '2027-02-11T09:00', '191 returns due today: GSTR-1');
     await expect(getSiren(page)).toHaveAccessibleName('193 returns overdue or due today');
 
-    await completeGroup(page, 191, 'GSTR-1');
-    await expect(getSiren(page)).toHaveAccessibleName('2 returns overdue or due today');
-    await clickControl(page, 'Mark GSTR-3B for Nov 2026 of Bharat Hardware done', 'checkbox');
-    await expect(getSiren(page)).toHaveAccessibleName('1 return overdue or due today');
-    await clickControl(page, 'Mark GSTR-3B for Dec 2026 of Bharat Hardware done', 'checkbox');
-    await expect(getSiren(page)).toHaveAccessibleName('Nothing is overdue or due today');
+    await clickControl(page, /^Select all 191: GSTR-1/);
+    await clickControl(page, 'Search');
+    await page.getByRole('searchbox').and(getActiveElements(page)).fill('29AABFS0001K1ZJ');
+    const selectedRows = page.getByRole('checkbox', { checked: true });
+    await expect(selectedRows).toHaveCount(1);
+    await selectedRows.click();
+    await clickControl(page, 'Mark 190 done');
+    await clickControl(page, 'Cancel search');
+
+    await expect(getSiren(page)).toHaveAccessibleName('3 returns overdue or due today');
+  });
+
+  await test.step('completes the backlog on 15 February', async () => {
+    await resumeApp(page, '2027-02-15T10:00');
+    await expect(page.getByRole('button', { name: '11 Thu, GSTR-1, 1 overdue' })).toBeVisible();
+
+    await completeOverdueTasks(page, 3);
   });
 
   await test.step('completes each due date through March', async () => {
@@ -214,14 +231,7 @@ test('a practitioner tracks 300 parties from February to January', async ({ page
   });
 
   await test.step('completes the overdue returns', async () => {
-    await getSiren(page).click();
-    await completeGroup(page, 190, 'GSTR-1 for Apr');
-    await expect(getSiren(page)).toHaveAccessibleName('246 returns overdue or due today');
-    await completeGroup(page, 190, 'GSTR-3B for Apr');
-    await expect(getSiren(page)).toHaveAccessibleName('56 returns overdue or due today');
-    await completeGroup(page, 56, 'PMT-06 for Apr');
-
-    await expect(getSiren(page)).toHaveAccessibleName('Nothing is overdue or due today');
+    await completeOverdueTasks(page, 436);
   });
 
   await test.step('imports a backup on a new device', async () => {

@@ -53,7 +53,7 @@ test('a shop owner opens the app only from notifications for a year', async ({ p
     await openNextNotification(page, '2027-04-11T09:00', '1 return due today: GSTR-1');
     await expect(page.getByText('File GSTR-3B for Feb first').first()).toBeVisible();
 
-    await page.getByRole('button', { name: PARTY_NAME }).first().click();
+    await clickControl(page, `${PARTY_NAME} GSTR-3B for Feb 2027`);
 
     // 22 days at ₹50.
     await expect(page.getByText('₹1,100')).toBeVisible();
@@ -77,7 +77,7 @@ test('a shop owner opens the app only from notifications for a year', async ({ p
   });
 
   await test.step('adds a reminder for the day before the due date', async () => {
-    await page.getByRole('button', { name: PARTY_NAME }).click();
+    await clickControl(page, `${PARTY_NAME} GSTR-3B for Mar 2027`);
     await clickControl(page, 'Add reminder');
     await clickControl(page, 'Save');
 
@@ -89,6 +89,12 @@ test('a shop owner opens the app only from notifications for a year', async ({ p
     await openNextNotification(page, '2027-04-19T11:00', 'GSTR-3B for Mar 2027', 'COMPLETE_TASK');
 
     await expect(page.getByRole('button', { name: 'Undo done' })).toBeVisible();
+  });
+
+  await test.step('returns to the Dashboard with one Back', async () => {
+    await clickControl(page, 'Back');
+
+    await expect(page.getByRole('button', { name: 'Undo done' })).toBeHidden();
   });
 
   await test.step('completes a return from its overdue follow-up in May', async () => {
@@ -131,5 +137,14 @@ test('a shop owner opens no notification until the schedule expires', async ({ p
 
     // Two due dates a month, from February to December 2028.
     await expect.poll(listBriefings).toHaveLength(22);
+  });
+
+  await test.step('completes the overdue returns in one selection', async () => {
+    await expect(page.getByRole('button', { name: '24 returns overdue' })).toBeVisible();
+    await clickControl(page, 'Select');
+    await clickControl(page, 'Select all overdue returns');
+    await clickControl(page, 'Mark 24 done');
+
+    await expect(page.getByText('Nothing left to file')).toBeVisible();
   });
 });
