@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { groupBy, sumBy, uniq } from 'es-toolkit';
 
-import { addDays, type IsoDate } from '../calendar/dates';
+import { addDays, type IsoDate, type IsoInstant } from '../calendar/dates';
 import { formatCount, formatNumber } from '../formatting/text-formats';
 import { RETURN_TYPE_LABELS, type GstReturnType } from '../returns/return-types';
 import type { Settings } from '../settings';
@@ -42,6 +42,11 @@ export function getEarliestBriefedDueDate(settings: BriefingSettings, today: Iso
   return addDays(today, -Math.max(...listOffsetDays(settings)));
 }
 
+/** Returns 09:00 local time, `offsetDays` after `date`. */
+export function getBriefingTime(date: IsoDate, offsetDays: number): IsoInstant {
+  return dayjs(date).add(offsetDays, 'day').hour(BRIEFING_HOUR).toISOString();
+}
+
 function formatTitle(offsetDays: number): string {
   if (offsetDays === 0) return 'GST deadline today';
   return offsetDays > 0 ? 'GST deadline passed' : 'GST deadline ahead';
@@ -70,7 +75,7 @@ function buildLine(dueDate: IsoDate, groups: DueTaskGroup[], offsetDays: number)
 
   const countText = formatCount(taskCount, 'return');
   return {
-    fireAt: dayjs(dueDate).add(offsetDays, 'day').hour(BRIEFING_HOUR).toISOString(),
+    fireAt: getBriefingTime(dueDate, offsetDays),
     title: formatTitle(offsetDays),
     body: `${countText} ${formatTiming(offsetDays)}: ${items.join(', ')}`,
     summary: formatSummary(offsetDays, countText),

@@ -1,9 +1,15 @@
 import dayjs from 'dayjs';
 import { compact, difference, sortBy } from 'es-toolkit';
 
-import type { IsoInstant } from '../calendar/dates';
-import type { LinkedReminder } from '../reminders/reminder';
-import { buildBriefings, type BriefingSettings, type DueTaskGroup } from './briefings';
+import { getLastDate, toIsoDate, type IsoInstant } from '../calendar/dates';
+import { isReminderActive, type LinkedReminder } from '../reminders/reminder';
+import { getRollingYearEndMonth } from '../tasks/expected-tasks';
+import {
+  buildBriefings,
+  getBriefingTime,
+  type BriefingSettings,
+  type DueTaskGroup,
+} from './briefings';
 import type { NotificationRequest } from './notification';
 import { buildReminderRequests } from './reminder-requests';
 
@@ -25,7 +31,7 @@ export function sortByFireTime<Request extends NotificationRequest>(
   return sortBy(requests, ['fireAt', 'id']);
 }
 
-function getTimeBefore(fireAt: IsoInstant, now: IsoInstant): IsoInstant {
+function getAdvanceNoticeTime(fireAt: IsoInstant, now: IsoInstant): IsoInstant {
   const times = EXPIRY_LEAD_TIMES_MINUTES.map((minuteCount) =>
     dayjs(fireAt).subtract(minuteCount, 'minute').toISOString(),
   );
@@ -56,8 +62,11 @@ export function buildNotificationPlan({
   const priorityBriefings = briefings
     .filter(({ isDueDay }) => isDueDay)
     .slice(0, PRIORITY_BRIEFING_COUNT);
-  const remainingCapacity = capacity - priorityBriefings.length;
-  const { nextRequests, laterRequests } = buildReminderRequests(reminders, now, remainingCapacity);
+  const horizonTime = getBriefingTime(getLastDate(getRollingYearEndMonth(toIsoDate(now))), 1);
+  const { nextRequests, laterRequests } = buildReminderRequests(reminders, now, {
+    maxCount: capacity - priorityBriefings.length,
+    endTime: horizonTime,
+  });
   const requestsByPriority: NotificationRequest[] = [
     ...priorityBriefings,
     ...nextRequests,
@@ -68,10 +77,14 @@ export function buildNotificationPlan({
   const plan = requestsByPriority.slice(0, capacity - 1);
   const [firstOmittedRequest] = sortByFireTime(requestsByPriority.slice(plan.length));
   const lastBriefing = briefings.at(-1);
-  // A repeating reminder can outlast the briefings, so the earlier of the two ends applies.
+  // Past the horizon, tasks are not generated yet and repeats are not calculated.
+  const hasRecurringAlerts =
+    lastBriefing !== undefined ||
+    reminders.some((reminder) => isReminderActive(reminder) && reminder.repeat !== 'NONE');
   const [expiryTime] = compact([
-    firstOmittedRequest && getTimeBefore(firstOmittedRequest.fireAt, now),
+    firstOmittedRequest && getAdvanceNoticeTime(firstOmittedRequest.fireAt, now),
     lastBriefing && dayjs(lastBriefing.fireAt).add(1, 'day').toISOString(),
+    hasRecurringAlerts && horizonTime,
   ]).sort();
   if (expiryTime) plan.push(buildExpiryNotice(expiryTime));
   return sortByFireTime(plan);

@@ -10,6 +10,8 @@ import type { ReminderRequest } from './notification';
 /** `timestamp` is `request.fireAt` in epoch milliseconds. */
 type Occurrence = { reminder: LinkedReminder; request: ReminderRequest; timestamp: number };
 
+type RepeatLimits = { maxCount: number; endTime: IsoInstant };
+
 function formatBody({ partyName, task }: LinkedReminder): string {
   if (!task) return partyName ?? 'Reminder';
   return `${partyName} · ${formatReturn(task)}, due ${formatDate(task.dueDate)}`;
@@ -38,13 +40,16 @@ function findSuccessor({ reminder, request }: Occurrence): Occurrence | null {
   return findOccurrence(reminder, request.body, request.fireAt);
 }
 
-/** Merges the unbounded series that follow `occurrences` by time, stopping at `maxCount`. */
-function listLaterRequests(occurrences: Occurrence[], maxCount: number): ReminderRequest[] {
+/** Merges the unbounded series that follow `occurrences` by time, up to the first of the limits. */
+function listLaterRequests(
+  occurrences: Occurrence[],
+  { maxCount, endTime }: RepeatLimits,
+): ReminderRequest[] {
   const candidates = new Set(compact(occurrences.map(findSuccessor)));
   const requests: ReminderRequest[] = [];
   while (requests.length < maxCount) {
     const earliest = minBy([...candidates], ({ timestamp }) => timestamp);
-    if (!earliest) break;
+    if (!earliest || earliest.request.fireAt > endTime) break;
     requests.push(earliest.request);
     candidates.delete(earliest);
     const successor = findSuccessor(earliest);
@@ -53,17 +58,17 @@ function listLaterRequests(occurrences: Occurrence[], maxCount: number): Reminde
   return requests;
 }
 
-/** Returns each active reminder's next request and up to `maxLaterCount` later ones, by time. */
+/** Returns each active reminder's next request and the later ones within `limits`, by time. */
 export function buildReminderRequests(
   reminders: LinkedReminder[],
   now: IsoInstant,
-  maxLaterCount: number,
+  limits: RepeatLimits,
 ): { nextRequests: ReminderRequest[]; laterRequests: ReminderRequest[] } {
   const nextOccurrences = reminders
     .filter(isReminderActive)
     .flatMap((reminder) => findOccurrence(reminder, formatBody(reminder), now) ?? []);
   return {
     nextRequests: sortBy(nextOccurrences, ['timestamp']).map(({ request }) => request),
-    laterRequests: listLaterRequests(nextOccurrences, maxLaterCount),
+    laterRequests: listLaterRequests(nextOccurrences, limits),
   };
 }
