@@ -16,6 +16,7 @@ import { SCENARIO_NOW, type ScenarioContext } from './scenario';
 const TRACKING_START_TIME = '2026-05-04T11:00';
 const INACTIVE_PARTY_NAMES = ['Everest Xerox', 'Sunrise Tours'];
 
+const NOT_STARTED: TaskPatch['fields'] = { workflowStatus: 'NOT_STARTED' };
 const READY: TaskPatch['fields'] = { workflowStatus: 'READY' };
 const WAITING: TaskPatch['fields'] = {
   workflowStatus: 'WAITING',
@@ -24,18 +25,18 @@ const WAITING: TaskPatch['fields'] = {
 
 /** This month's returns that are still pending, by party name. Every other one is done. */
 const PENDING_RETURNS: Record<string, Partial<Record<GstReturnType, TaskPatch['fields']>>> = {
-  'Konkan Spice Traders': { GSTR1: WAITING, GSTR3B: {} },
-  'Annapurna Sweets': { CMP08: {} },
+  'Konkan Spice Traders': { GSTR1: WAITING, GSTR3B: NOT_STARTED },
+  'Annapurna Sweets': { CMP08: NOT_STARTED },
   'Deccan Auto Parts': { GSTR3B: READY },
   'Indigo Looms LLP': { GSTR3B: READY },
   'Kaveri Medicals': { GSTR3B: READY },
   'Sahyadri Steel Works': { GSTR3B: WAITING },
-  'Blue Hill Stationers': { GSTR3B: {} },
-  'Malabar Tiles': { GSTR3B: {} },
-  'Warli Furniture': { GSTR3B: {} },
-  'Chenab Textiles': { GSTR3B: {} },
+  'Blue Hill Stationers': { GSTR3B: NOT_STARTED },
+  'Malabar Tiles': { GSTR3B: NOT_STARTED },
+  'Warli Furniture': { GSTR3B: NOT_STARTED },
+  'Chenab Textiles': { GSTR3B: NOT_STARTED },
   'Firozabad Glass House': { GSTR3B: WAITING },
-  'Yamuna Electricals': { GSTR3B: {} },
+  'Yamuna Electricals': { GSTR3B: NOT_STARTED },
 };
 
 function findPendingFields(party: Party, task: Task): TaskPatch['fields'] | undefined {
