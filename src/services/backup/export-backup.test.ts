@@ -1,6 +1,8 @@
 import { addParty, createTestContext } from '../../../test/factories';
 import { getSettings } from '../settings';
-import { saveBackup, shareBackup } from './export-backup';
+import { BackupTooLargeError, saveBackup, shareBackup } from './export-backup';
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('saveBackup', () => {
   it('names the file by the local time', async () => {
@@ -21,6 +23,15 @@ describe('saveBackup', () => {
       lastExportedAt: '2027-05-05T04:30:00.000Z',
       firstUnexportedChangeAt: null,
     });
+  });
+
+  it('rejects a backup that is too large to import', async () => {
+    const context = await createTestContext();
+    jest
+      .spyOn(TextEncoder.prototype, 'encode')
+      .mockReturnValueOnce(new Uint8Array(200 * 1024 * 1024));
+
+    await expect(saveBackup(context)).rejects.toThrow(BackupTooLargeError);
   });
 
   it('records no export when the directory picker is cancelled', async () => {
