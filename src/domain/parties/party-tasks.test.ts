@@ -1,5 +1,5 @@
 import { buildTask } from '../../../test/factories';
-import { formatDeactivationEffect, groupPartyTasks } from './party-tasks';
+import { formatDeactivationEffect, groupPartyTasks, listTasksOverdueSince } from './party-tasks';
 
 describe('groupPartyTasks', () => {
   it('splits the pending tasks at the end of the month', () => {
@@ -24,6 +24,19 @@ describe('groupPartyTasks', () => {
     const tasks = [buildTask({ status: 'DONE', isPruned: true })];
 
     expect(groupPartyTasks(tasks, '2027-05-05').closedTasks).toEqual([]);
+  });
+});
+
+describe('listTasksOverdueSince 11 May, on 20 May', () => {
+  it.each([
+    ['2027-05-10', 0],
+    ['2027-05-11', 1],
+    ['2027-05-19', 1],
+    ['2027-05-20', 0],
+  ])('for a task due on %s returns %i tasks', (dueDate, expectedCount) => {
+    const tasks = [buildTask({ dueDate })];
+
+    expect(listTasksOverdueSince(tasks, '2027-05-11', '2027-05-20')).toHaveLength(expectedCount);
   });
 });
 
