@@ -8,6 +8,7 @@ import { FilterChips } from '../../components/inputs/filter-chips';
 import { SearchField } from '../../components/inputs/search-field';
 import { AppList } from '../../components/layout/app-list';
 import { CardSegment } from '../../components/layout/card';
+import { useScrollDivider } from '../../components/layout/use-scroll-divider';
 import { formatNumber } from '../../domain/formatting/text-formats';
 import {
   PARTY_STATUS_FILTERS,
@@ -34,6 +35,7 @@ export function PartyList(): ReactNode {
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const counts = usePartyCounts(filter.searchText);
   const { rows, loadNextPage } = usePartyList(filter);
+  const { divider, onScroll } = useScrollDivider();
   const listRef = useRef<FlashListRef<PartyListItem>>(null);
   useScrollToTop(listRef);
 
@@ -60,6 +62,7 @@ export function PartyList(): ReactNode {
           onChange={(status) => changeFilter({ status })}
         />
       </View>
+      {divider}
       {rows && (
         <AppList
           ref={listRef}
@@ -74,6 +77,7 @@ export function PartyList(): ReactNode {
             <NoMatchState filter={filter} onReset={() => changeFilter(DEFAULT_FILTER)} />
           }
           onEndReached={loadNextPage}
+          onScroll={onScroll}
           onScrollBeginDrag={() => Keyboard.dismiss()}
           contentContainerStyle={styles.listContent}
         />

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SegmentedControl } from '../../../components/inputs/segmented-control';
 import { AppList } from '../../../components/layout/app-list';
 import { CardSegment } from '../../../components/layout/card';
+import { useScrollDivider } from '../../../components/layout/use-scroll-divider';
 import type { Party } from '../../../domain/parties/party';
 import { groupPartyTasks } from '../../../domain/parties/party-tasks';
 import type { Task, TaskId } from '../../../domain/tasks/task';
@@ -34,6 +35,7 @@ type Props = { party: Party; tasks: Task[]; header: ReactNode; footer: ReactNode
 export function ProfileList({ party, tasks, header, footer }: Props): ReactNode {
   const today = useToday();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const { divider, onScroll } = useScrollDivider();
   const reminders = useReminders({ partyId: party.id }) ?? [];
   const [section, setSection] = useState<ProfileSection>('PENDING');
   const [isLaterExpanded, setIsLaterExpanded] = useState(false);
@@ -49,40 +51,44 @@ export function ProfileList({ party, tasks, header, footer }: Props): ReactNode 
   const items = itemsBySection[section];
 
   return (
-    <AppList
-      data={items}
-      keyExtractor={getItemKey}
-      getItemType={(item) => item.kind}
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-          <ProfileRow
-            item={item}
-            today={today}
-            onComplete={completeTask}
-            onToggleLater={() => setIsLaterExpanded(!isLaterExpanded)}
-          />
-        </CardSegment>
-      )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          <SegmentedControl<ProfileSection>
-            label="Section to show"
-            options={[
-              { value: 'PENDING', label: `Pending ${taskGroups.dueTasks.length}` },
-              { value: 'DONE', label: `Done ${taskGroups.closedTasks.length}` },
-              { value: 'REMINDERS', label: `Reminders ${reminders.length}` },
-            ]}
-            value={section}
-            onChange={setSection}
-          />
-        </View>
-      }
-      ListEmptyComponent={<EmptySection party={party} section={section} />}
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      renderScrollComponent={renderScrollView}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
-    />
+    <>
+      {divider}
+      <AppList
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={(item) => item.kind}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+            <ProfileRow
+              item={item}
+              today={today}
+              onComplete={completeTask}
+              onToggleLater={() => setIsLaterExpanded(!isLaterExpanded)}
+            />
+          </CardSegment>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <SegmentedControl<ProfileSection>
+              label="Section to show"
+              options={[
+                { value: 'PENDING', label: `Pending ${taskGroups.dueTasks.length}` },
+                { value: 'DONE', label: `Done ${taskGroups.closedTasks.length}` },
+                { value: 'REMINDERS', label: `Reminders ${reminders.length}` },
+              ]}
+              value={section}
+              onChange={setSection}
+            />
+          </View>
+        }
+        ListEmptyComponent={<EmptySection party={party} section={section} />}
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+        onScroll={onScroll}
+        renderScrollComponent={renderScrollView}
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      />
+    </>
   );
 }
 
