@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,9 +9,8 @@ import { CardSegment } from '../../../components/layout/card';
 import { useScrollDivider } from '../../../components/layout/use-scroll-divider';
 import type { Party } from '../../../domain/parties/party';
 import { groupPartyTasks } from '../../../domain/parties/party-tasks';
-import type { Task, TaskId } from '../../../domain/tasks/task';
+import type { Task } from '../../../domain/tasks/task';
 import { useReminders } from '../../../query-hooks/reminders';
-import { useCompleteTasks } from '../../../query-hooks/task-edits';
 import { useToday } from '../../../query-hooks/today';
 import { spacing } from '../../../theme/tokens';
 import { NOTES_INPUT_MAX_HEIGHT } from '../notes/notes-card';
@@ -39,8 +38,6 @@ export function ProfileList({ party, tasks, header, footer }: Props): ReactNode 
   const reminders = useReminders({ partyId: party.id }) ?? [];
   const [section, setSection] = useState<ProfileSection>('PENDING');
   const [isLaterExpanded, setIsLaterExpanded] = useState(false);
-  const { mutate: completeTasks } = useCompleteTasks();
-  const completeTask = useCallback((taskId: TaskId) => completeTasks([taskId]), [completeTasks]);
 
   const taskGroups = groupPartyTasks(tasks, today);
   const itemsBySection: Record<ProfileSection, ProfileItem[]> = {
@@ -62,7 +59,6 @@ export function ProfileList({ party, tasks, header, footer }: Props): ReactNode 
             <ProfileRow
               item={item}
               today={today}
-              onComplete={completeTask}
               onToggleLater={() => setIsLaterExpanded(!isLaterExpanded)}
             />
           </CardSegment>

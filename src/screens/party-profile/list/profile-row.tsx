@@ -8,7 +8,6 @@ import type { IsoDate } from '../../../domain/calendar/dates';
 import { formatWeekdayDate } from '../../../domain/formatting/date-formats';
 import { formatCount } from '../../../domain/formatting/text-formats';
 import { RETURN_TYPE_LABELS } from '../../../domain/returns/return-types';
-import type { TaskId } from '../../../domain/tasks/task';
 import { ReminderLinkRow } from '../../reminders/reminder-link-row';
 import { ClosedTaskRow } from './closed-task-row';
 import type { ProfileItem } from './profile-items';
@@ -16,14 +15,13 @@ import type { ProfileItem } from './profile-items';
 type Props = {
   item: ProfileItem;
   today: IsoDate;
-  onComplete: (taskId: TaskId) => void;
   onToggleLater: () => void;
 };
 
-export function ProfileRow({ item, today, onComplete, onToggleLater }: Props): ReactNode {
+export function ProfileRow({ item, today, onToggleLater }: Props): ReactNode {
   switch (item.kind) {
     case 'PENDING_TASK':
-      return <TaskRow task={item.task} today={today} onComplete={onComplete} />;
+      return <TaskRow task={item.task} today={today} />;
     case 'CLOSED_TASK':
       return <ClosedTaskRow task={item.task} today={today} />;
     case 'REMINDER':
