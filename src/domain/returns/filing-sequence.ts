@@ -2,9 +2,8 @@ import { sortBy } from 'es-toolkit';
 
 import { addMonths, type IsoDate } from '../calendar/dates';
 import { getPeriod, parsePeriodLabel, type Period } from '../calendar/periods';
-import { formatShortPeriod } from '../formatting/date-formats';
 import { getPendingCutoffDate, type ReturnKey, type Task } from '../tasks/task';
-import { RETURN_TYPE_LABELS, type GstReturnType } from './return-types';
+import type { GstReturnType } from './return-types';
 
 /** Tests the period of a prerequisite against the period of the return that depends on it. */
 type PeriodRelation = (prerequisite: Period, dependent: Period) => boolean;
@@ -81,9 +80,4 @@ export function findSequenceHints(task: Task, partyTasks: Task[], today: IsoDate
     blockingTask: findFirstToFile(pendingTasks.filter((other) => isBlocking(other, task))),
     blockedTask: findFirstToFile(pendingTasks.filter((other) => isBlocking(task, other))),
   };
-}
-
-/** "File GSTR-1 for Dec first" */
-export function formatBlockingHint({ returnType, periodLabel }: ReturnKey): string {
-  return `File ${RETURN_TYPE_LABELS[returnType]} for ${formatShortPeriod(periodLabel)} first`;
 }
