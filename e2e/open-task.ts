@@ -11,5 +11,11 @@ export async function openTask(page, scenarioName, partyName, returnKey) {
     ([query, parameters]) => window.fakes.sqlite.selectRows(query, parameters),
     [TASK_ID_QUERY, [partyName, returnKey]],
   );
-  await openScenario(page, scenarioName, `/task/${taskId}`);
+  // A page load would rerun the scenario, which assigns different ids each time.
+  await page.evaluate((path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/task/${taskId}`);
+  await page.getByRole('button', { name: 'Back', exact: true }).waitFor();
+  await page.getByRole('button', { name: partyName }).waitFor();
 }

@@ -11,7 +11,7 @@ const TRACK_PADDING = 3;
 const TRACK_INSET = PILL_TOUCH_PADDING - TRACK_PADDING;
 
 const SEGMENT_APPEARANCE: PillAppearance = {
-  selectedColors: { foreground: 'text', container: 'surface' },
+  selectedColors: { foreground: 'text', container: 'selectedSegment' },
   unselectedColors: { foreground: 'secondaryText', container: 'surfaceVariant' },
   weight: 'semibold',
   pillStyle: { borderRadius: radii.field - TRACK_PADDING, paddingHorizontal: spacing.sm },
