@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
-import { AppText } from '../../components/display/app-text';
 import { FilterChips } from '../../components/inputs/filter-chips';
 import { RowCard } from '../../components/layout/card';
 import { BottomSheet } from '../../components/overlays/bottom-sheet';
+import { SheetMessage } from '../../components/overlays/confirm-sheet';
 import type { Period, PeriodLabel } from '../../domain/calendar/periods';
 import { formatPeriod } from '../../domain/formatting/date-formats';
 import { useHistoryYears } from '../../query-hooks/sheet-exports';
@@ -23,11 +23,11 @@ export function HistoryPeriodSheet({ onSelect, onDismiss }: Props): ReactNode {
   }));
   return (
     <BottomSheet title="Export to Excel" onDismiss={onDismiss}>
-      <AppText color="secondaryText">
+      <SheetMessage>
         {year
           ? 'Choose when the returns were marked done.'
           : 'Mark a return done, then export it here.'}
-      </AppText>
+      </SheetMessage>
       {year && (
         <>
           {years.length > 1 && (

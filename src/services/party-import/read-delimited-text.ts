@@ -14,9 +14,9 @@ import { splitTypedLine } from '../../domain/party-sheets/typed-line';
 import { UnreadableSheetError } from '../../domain/party-sheets/unreadable-sheet-error';
 import { loadCsvParser } from '../spreadsheet-libraries';
 
-/** Stands for any run of two or more spaces. */
+/** Represents any run of two or more spaces. */
 const SPACE_DELIMITER = '  ';
-/** Stands for lines that are split by their content. */
+/** Selects `splitTypedLine`, which splits a line by its content. */
 const NO_DELIMITER = '';
 /** Tab is first, so that a pasted column of names is not split at a comma inside a name. */
 const DELIMITERS = ['\t', ',', ';', '|', ' - ', SPACE_DELIMITER, NO_DELIMITER] as const;

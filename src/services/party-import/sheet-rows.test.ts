@@ -131,7 +131,7 @@ describe('rows to check', () => {
     ],
     [{ Name: 'Leh Stores Leh@2027' }, 'name seems to contain a password'],
     [{ GSTIN: '38AAACU5552C1Z' }, 'GSTIN has 14 characters'],
-    [{ GSTIN: '06DELI09652G1DA' }, 'GSTIN should have letters and digits as in 27ABCDE1234F1Z0'],
+    [{ GSTIN: '06DELI09652G1DA' }, 'GSTIN is in the TDS format, but the dealer type is Regular'],
     [{ 'Dealer type': '' }, 'dealer type is empty'],
     [{ 'Dealer type': '', Frequency: 'Monthly' }, 'dealer type is empty'],
     [{ 'Dealer type': 'Casual' }, 'dealer type “Casual” is not recognised'],

@@ -1,5 +1,5 @@
 import { formatCount, formatNumber } from '../../formatting/text-formats';
-import { GSTIN_FORMATS, GSTIN_LENGTH, validateGstin } from '../../parties/gstin';
+import { formatGstinFormatError, GSTIN_LENGTH, validateGstin } from '../../parties/gstin';
 import type { PartyValues } from '../../parties/party';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../parties/party-schema';
 import { abbreviateCell } from '../cell-text';
@@ -16,7 +16,7 @@ export function formatUnrecognized(subject: string, cell: string): string {
 
 function formatGstinError(gstin: string, { dealerType = 'REGULAR' }: PartyDraft): string {
   return gstin.length === GSTIN_LENGTH
-    ? `GSTIN should have letters and digits as in ${GSTIN_FORMATS[dealerType].example}`
+    ? formatGstinFormatError(gstin, dealerType)
     : `GSTIN has ${formatCount(gstin.length, 'character')}`;
 }
 

@@ -21,14 +21,14 @@ export function SourceCard({
         title={source.name}
         subtitle={`${formatCount(rows.length, 'row')} · ${formatCount(columnCount, 'column')} used`}
         leading={<IconTile icon="file-excel-outline" tone="done" />}
-        trailingControl={<TextButton label="Columns" onPress={onEditColumns} />}
+        trailing={<TextButton label="Columns" onPress={onEditColumns} />}
       />
       {otherSheetCount > 0 && (
         <ListRow
           title={`Sheet: ${layout.sheet.name}`}
           subtitle={`${formatCount(otherSheetCount, 'other sheet')} not included`}
           leading={<IconTile icon="table-multiple" tone="neutral" />}
-          trailingControl={
+          trailing={
             <TextButton label="Change" accessibilityLabel="Change sheet" onPress={onEditColumns} />
           }
         />
