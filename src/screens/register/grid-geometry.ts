@@ -5,6 +5,8 @@ import type { Period, PeriodKind } from '../../domain/calendar/periods';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme/tokens';
 
 const MIN_NAME_WIDTH = 120;
+/** At large font scales, a column takes at most this fraction of the grid's width. */
+const MAX_COLUMN_SHARE = 0.4;
 const END_PADDING = spacing.xs;
 /** Each fits the kind's heading: "Sep", "Oct–Dec" or "FY 2027-28". */
 const COLUMN_WIDTHS: Record<PeriodKind, number> = {
@@ -31,8 +33,9 @@ export function getGridGeometry(
   fontScale: number,
 ): GridGeometry {
   const scale = Math.max(1, fontScale);
-  const columnWidth = COLUMN_WIDTHS[periods[0]?.kind ?? 'MONTH'] * scale;
   const availableWidth = viewportWidth - END_PADDING;
+  const headingWidth = COLUMN_WIDTHS[periods[0]?.kind ?? 'MONTH'] * scale;
+  const columnWidth = Math.min(headingWidth, availableWidth * MAX_COLUMN_SHARE);
   const fittingCount = Math.floor((availableWidth - MIN_NAME_WIDTH * scale) / columnWidth);
   const visibleCount = clamp(fittingCount, 1, periods.length);
   const hiddenCount = periods.length - visibleCount;
