@@ -3,16 +3,18 @@ import { compact } from 'es-toolkit';
 import { removeListMarker } from './cell-text';
 import { findGstin, GSTIN_PATTERN } from './cell-values/gstin-cell';
 import { parseSchemeCell, SCHEME_WORD_PATTERN } from './cell-values/scheme-cell';
+import { isCredentialLabel } from './layout/header-labels';
 import type { SheetRow } from './sheet';
 
 const LABELLED_GSTIN_PATTERN = new RegExp(
   `(\\bGST(IN)?( ?No)?[\\s.:-]*)?\\b${GSTIN_PATTERN.source}\\b`,
   'i',
 );
-const MOBILE_NUMBER_PATTERN = /(\+91[ -]?|\b0?)[6-9]\d{4} ?\d{5}\b/;
+const MOBILE_NUMBER_PATTERN =
+  /(?:\b(?:mo|mob|mobile|ph|phone)(?: no)?[\s.:-]*)?(?:\+91[ -]?|\b0?)([6-9]\d{4} ?\d{5})\b/i;
 /** A scheme word at the start of a line belongs to the name, as in "Regular Traders". */
-const SCHEME_START_PATTERN = new RegExp(`\\W${SCHEME_WORD_PATTERN.source}`, 'i');
-const OUTER_PUNCTUATION_PATTERN = /^[\s*,:)–-]+|[\s*,:(–-]+$/g;
+const SCHEME_START_PATTERN = new RegExp(`(\\Wno[nt]?)?\\W${SCHEME_WORD_PATTERN.source}`, 'i');
+const OUTER_PUNCTUATION_PATTERN = /^[\s*,:/=)–—-]+|[\s*,:/=(–—-]+$/g;
 /** A serial number, a delimiter, or part of a user id or password. */
 const NON_NAME_TEXT_PATTERN = /^\d+ |[\t,;:|@#$_!]| - | {2}|[a-z]{3}\d/i;
 const MAX_LINE_LENGTH = 200;
@@ -30,8 +32,10 @@ export function splitTypedLine(line: string): SheetRow {
     .split('\n')
     .map((part) => part.replace(OUTER_PUNCTUATION_PATTERN, ''));
   const [name = '', ...schemeParts] = compact(parts);
-  if (NON_NAME_TEXT_PATTERN.test(name) || parseSchemeCell(name)) return [line];
+  if (NON_NAME_TEXT_PATTERN.test(name) || isCredentialLabel(name) || parseSchemeCell(name)) {
+    return [line];
+  }
 
-  const mobileNumber = MOBILE_NUMBER_PATTERN.exec(line)?.[0] ?? '';
+  const mobileNumber = MOBILE_NUMBER_PATTERN.exec(line)?.[1] ?? '';
   return [name, findGstin(line) ?? '', schemeParts.join(' '), mobileNumber];
 }

@@ -97,6 +97,7 @@ describe('a scheme that is stated outside the row', () => {
 
   it.each([
     ['an earlier section', `Name,GSTIN\nComposition\nOthers\n${LEH}`],
+    ['a heading, for a row without a GSTIN', 'Name,GSTIN,Date\nRegular\nChecked by Pooja,,8 Jan'],
     ['an index letter', `Name,GSTIN\nC\n${LEH}`],
     ['a title, when the sheet has a column for it', `Regular\n${HEADER}\n${LEH},`],
     ['Registered alone', `${HEADER}\n${LEH},Registered`],

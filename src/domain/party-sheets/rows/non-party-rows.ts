@@ -26,6 +26,10 @@ export function isTitleRow(cells: RowCells): boolean {
   );
 }
 
+export function isRepeatedHeader(row: SheetRow, cells: RowCells): boolean {
+  return listLabelMatches(cells.name).length > 0 && countHeaderFields(row) > 0;
+}
+
 /** Returns why `row` is part of the sheet's layout, or `undefined` when it can be a party. */
 export function findNonPartyReason(row: SheetRow, cells: RowCells): string | undefined {
   if (hasGstinOrDealerType(cells)) return undefined;
@@ -36,6 +40,5 @@ export function findNonPartyReason(row: SheetRow, cells: RowCells): string | und
   if (FOOTNOTE_PATTERN.test(firstCell)) return 'a note, not a party';
 
   const isSchemeHeading = filledCells.length === 1 && parseSchemeCell(firstCell) !== undefined;
-  const isRepeatedHeader = listLabelMatches(cells.name).length > 0 && countHeaderFields(row) > 0;
-  return isSchemeHeading || isRepeatedHeader ? 'a heading, not a party' : undefined;
+  return isSchemeHeading || isRepeatedHeader(row, cells) ? 'a heading, not a party' : undefined;
 }

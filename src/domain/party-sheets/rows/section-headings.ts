@@ -4,8 +4,8 @@ import {
   type StatedScheme,
 } from '../cell-values/scheme-cell';
 import type { SheetLayout } from '../layout/sheet-layout';
-import { listFilledCells, type SheetRow } from '../sheet';
-import { hasGstinOrDealerType } from './non-party-rows';
+import { hasContent, type SheetRow } from '../sheet';
+import { hasGstinOrDealerType, isRepeatedHeader } from './non-party-rows';
 import type { RowCells } from './row-cells';
 
 /** Reads "Composition dealers". An abbreviation states nothing, since "C" can be an index letter. */
@@ -20,10 +20,16 @@ export function getTitleScheme({ sheet, header }: SheetLayout): StatedScheme {
   return titles.flatMap((title) => parseHeading(title) ?? []).at(-1) ?? {};
 }
 
-/** Returns the scheme of the section that `row` starts, or `undefined` when it starts none. */
+/** The four digits of a PAN identify a party's row even when its GSTIN is mistyped. */
+function isPartyRow(cells: RowCells): boolean {
+  return /\d{4}/.test(cells.gstin) || hasGstinOrDealerType(cells);
+}
+
+/**
+ * Returns the scheme of the section that `row` starts, or `undefined` when it starts none. Any row
+ * that can be a heading starts one, so a scheme never extends past an unrecognized heading.
+ */
 export function findSectionScheme(row: SheetRow, cells: RowCells): StatedScheme | undefined {
-  const filledCells = listFilledCells(row);
-  const text = filledCells.join(' ');
-  const isPossibleHeading = filledCells.length === 1 || SCHEME_WORD_PATTERN.test(text);
-  return isPossibleHeading && !hasGstinOrDealerType(cells) ? (parseHeading(text) ?? {}) : undefined;
+  if (!hasContent(row) || isPartyRow(cells) || isRepeatedHeader(row, cells)) return undefined;
+  return parseHeading(row.join(' ')) ?? {};
 }
