@@ -13,8 +13,6 @@ import { TaskStatusChip } from './task-status-chip';
 type Props = {
   task: Pick<Task, 'id' | 'returnType' | 'periodLabel' | 'dueDate' | 'status'>;
   today: IsoDate;
-  /** @deprecated Ignored: the row completes the task itself. */
-  onComplete?: unknown;
 };
 
 /** A pending task. The checkbox is named like "Mark GSTR-1 for Dec 2026 done". */

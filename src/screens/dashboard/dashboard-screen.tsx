@@ -6,10 +6,8 @@ import { ProgressDialog } from '../../components/overlays/progress-dialog';
 import { toIsoMonth, type IsoDate } from '../../domain/calendar/dates';
 import { useToday } from '../../query-hooks/today';
 import { DashboardList } from './dashboard-list';
-import { ForceCheckButton } from './header/force-check-button';
 import { MonthHeader } from './header/month-header';
 import { SearchHeader } from './header/search-header';
-import { SirenButton } from './header/siren-button';
 import { SelectionBar } from './selection/selection-bar';
 import { SelectionHeader } from './selection/selection-header';
 import { useBulkEdits } from './selection/use-bulk-edits';
@@ -23,7 +21,7 @@ function DashboardContent({ today, params }: ContentProps): ReactNode {
   const { dashboard } = partyTree;
   const bulkEdits = useBulkEdits(dashboard?.partyCounts.ACTIVE ?? 0, () => {
     selection.endSelection();
-    // At the same offset, the next group's rows for the same parties would look like the edited ones.
+    // At the old offset, the next group shows the same parties, as if the edit had failed.
     state.scrollToTop();
   });
   if (!dashboard) return null;
@@ -33,10 +31,12 @@ function DashboardContent({ today, params }: ContentProps): ReactNode {
   return (
     <>
       {!selection.isActive && !isSearching && (
-        <MonthHeader month={toIsoMonth(today)}>
-          <ForceCheckButton onStart={partyTree.refreshOrder} />
-          <SirenButton urgentCount={overdueCount + dueTodayCount} onPress={state.showDueTasks} />
-        </MonthHeader>
+        <MonthHeader
+          month={toIsoMonth(today)}
+          urgentCount={overdueCount + dueTodayCount}
+          onForceCheck={partyTree.refreshOrder}
+          onShowDueTasks={state.showDueTasks}
+        />
       )}
       {selection.isActive && <SelectionHeader state={state} bulkEdits={bulkEdits} />}
       {isSearching && (
@@ -47,9 +47,7 @@ function DashboardContent({ today, params }: ContentProps): ReactNode {
         />
       )}
       <DashboardList dashboard={dashboard} state={state} />
-      {selection.isActive && (
-        <SelectionBar taskIds={selection.taskIds} onComplete={bulkEdits.completeTasks} />
-      )}
+      {selection.isActive && <SelectionBar state={state} onComplete={bulkEdits.completeTasks} />}
       {bulkEdits.isShowingProgress && <ProgressDialog title="Updating returns" />}
     </>
   );

@@ -6,7 +6,6 @@ import { SegmentedControl } from '../../components/inputs/segmented-control';
 import type { SelectOption } from '../../components/inputs/single-select';
 import { spacing } from '../../theme/tokens';
 
-/** The values of the route's `view` parameter. */
 export type DashboardView = 'party' | 'date';
 
 const VIEW_OPTIONS: SelectOption<DashboardView>[] = [

@@ -30,6 +30,15 @@ describe('listHistoryEntries', () => {
     expect(listEntryNames('')).toEqual(['Ajanta GSTR1', 'Ajanta GSTR3B', '100% Cotton GSTR1']);
   });
 
+  it('lists the tasks of one batch by party name', () => {
+    const parties = ['Dhruv', 'bharat', 'Chetak'].map((name) => addParty(context, { name }));
+    const taskIds = parties.map((party) => findTask(context, party, 'GSTR1 2027-04').id);
+    context.clock.setNow('2027-05-07T10:00');
+    completeTasks(context, taskIds);
+
+    expect(listEntryNames('').slice(0, 3)).toEqual(['bharat GSTR1', 'Chetak GSTR1', 'Dhruv GSTR1']);
+  });
+
   it('returns only the requested page', () => {
     expect(listEntryNames('', { offset: 1, limit: 1 })).toEqual(['Ajanta GSTR3B']);
   });

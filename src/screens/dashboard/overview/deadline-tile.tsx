@@ -4,7 +4,7 @@ import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { Touchable } from '../../../components/buttons/touchable';
 import { AppText } from '../../../components/display/app-text';
 import { useColors } from '../../../theme/theme';
-import { radii, spacing, type ColorName } from '../../../theme/tokens';
+import { radii, spacing, typography, type ColorName } from '../../../theme/tokens';
 
 export type TileStatus = { label: string; color: ColorName };
 
@@ -37,11 +37,11 @@ export function DeadlineTile({
       onLayout={onLayout}
       style={[styles.tile, { backgroundColor: colors.surface, borderColor }]}
     >
-      <AppText variant="barTitle" weight="bold">
-        {title}
-        <AppText variant="chip" weight="regular" color="secondaryText">
-          {suffixText}
+      <AppText variant="chip" weight="regular" color="secondaryText" style={styles.titleLine}>
+        <AppText variant="barTitle" weight="bold">
+          {title}
         </AppText>
+        {suffixText}
       </AppText>
       <AppText variant="chip" weight="regular">
         {caption}
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.button,
   },
+  titleLine: { lineHeight: typography.barTitle.lineHeight },
 });

@@ -3,11 +3,13 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/buttons/button';
+import { TextButton } from '../../../components/buttons/text-button';
 import { BottomBar } from '../../../components/layout/bottom-bar';
 import { formatNumber } from '../../../domain/formatting/text-formats';
 import type { TaskId } from '../../../domain/tasks/task';
 import { useTaskPartyIds } from '../../../query-hooks/dashboard';
 import { DocumentRequestSheet } from '../../document-requests/document-request-sheet';
+import type { DashboardState } from '../use-dashboard-state';
 
 type RequestSheetProps = { taskIds: TaskId[]; onDismiss: () => void };
 
@@ -16,13 +18,17 @@ function SelectionRequestSheet(props: RequestSheetProps): ReactNode {
   return partyIds && <DocumentRequestSheet {...props} partyIds={partyIds} />;
 }
 
-type Props = { taskIds: TaskId[]; onComplete: (taskIds: TaskId[]) => void };
+type Props = { state: DashboardState; onComplete: (taskIds: TaskId[]) => void };
 
 /** Replaces the tab bar while mounted. */
-export function SelectionBar({ taskIds, onComplete }: Props): ReactNode {
+export function SelectionBar({ state, onComplete }: Props): ReactNode {
+  const { taskIds, setSelected } = state.selection;
   const navigation = useNavigation();
   const [isRequestingDocuments, setIsRequestingDocuments] = useState(false);
   const isEmpty = taskIds.length === 0;
+  const overdueTaskIds = state.dueDateList.groups
+    .filter((group) => group.dueDate < state.today)
+    .flatMap((group) => group.taskIds);
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: 'none' } });
@@ -31,6 +37,12 @@ export function SelectionBar({ taskIds, onComplete }: Props): ReactNode {
 
   return (
     <BottomBar>
+      {isEmpty && overdueTaskIds.length > 1 && (
+        <TextButton
+          label="Select all overdue returns"
+          onPress={() => setSelected(overdueTaskIds, true)}
+        />
+      )}
       <View style={styles.buttons}>
         <Button
           icon="check"

@@ -2,7 +2,6 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '../../../components/buttons/icon-button';
-import { TextButton } from '../../../components/buttons/text-button';
 import { DatePicker } from '../../../components/inputs/date-picker';
 import { StackHeader } from '../../../components/navigation/headers';
 import { useBackHandler } from '../../../components/navigation/use-back-handler';
@@ -18,11 +17,8 @@ type Overlay = 'MENU' | 'WORKFLOW_STATUS' | 'DUE_DATE';
 type Props = { state: DashboardState; bulkEdits: BulkEdits };
 
 export function SelectionHeader({ state, bulkEdits }: Props): ReactNode {
-  const { taskIds, isSelected, setSelected, endSelection } = state.selection;
+  const { taskIds, isSelected, endSelection } = state.selection;
   const { groups } = state.dueDateList;
-  const overdueTaskIds = groups
-    .filter((group) => group.dueDate < state.today)
-    .flatMap((group) => group.taskIds);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   useBackHandler(endSelection, useIsFocused() && overlay === null);
@@ -55,13 +51,6 @@ export function SelectionHeader({ state, bulkEdits }: Props): ReactNode {
         navigationIcon="close"
         onNavigate={endSelection}
       >
-        {taskIds.length === 0 && overdueTaskIds.length > 1 && (
-          <TextButton
-            label="All overdue"
-            accessibilityLabel="Select all overdue returns"
-            onPress={() => setSelected(overdueTaskIds, true)}
-          />
-        )}
         {state.searchText === null && (
           <IconButton icon="magnify" label="Search" onPress={() => state.changeSearchText('')} />
         )}
