@@ -25,7 +25,7 @@ function ActionRow({ actionLabel, onPress, ...rowProps }: ActionRowProps): React
     <ListRow
       {...rowProps}
       trailing={
-        <AppText variant="caption" weight="semibold" color="primary">
+        <AppText variant="rowTitle" color="primary">
           {actionLabel}
         </AppText>
       }

@@ -56,7 +56,7 @@ export function OnboardingScreen(): ReactNode {
           body={'GSTR-3B – Kaveri Medicals,\nGSTR-3B – Deccan Auto Parts'}
         />
       }
-      title="One alert, on the morning it matters"
+      title={'One alert, on the morning it\u00a0matters'}
       message="Allow notifications to get a single message at 9:00 am on days a GST return is due."
       points={[
         { icon: 'wifi-off', text: 'Works without internet' },
