@@ -33,7 +33,7 @@ export function PeriodPickerSheet({
   return (
     <SearchListSheet
       title="Choose a period"
-      searchPlaceholder="Search month or year"
+      searchPlaceholder="Month or year"
       emptyMessage="Type a month or a year from the past three years."
       items={periodLabels.filter((periodLabel) => matchesSearch(periodLabel, searchText))}
       getKey={(periodLabel) => periodLabel}

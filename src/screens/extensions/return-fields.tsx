@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SelectField } from '../../components/inputs/select-field';
 import { OptionSheet } from '../../components/overlays/option-sheet';
@@ -13,6 +14,10 @@ import {
 } from '../../domain/returns/return-types';
 import { listStatutoryDueDates } from '../../domain/returns/statutory-dates';
 import { PeriodPickerSheet } from './period-picker-sheet';
+import { spacing } from '../../theme/tokens';
+
+const MIN_TYPE_FIELD_WIDTH = 130;
+const MIN_PERIOD_FIELD_WIDTH = 170;
 
 const RETURN_TYPE_OPTIONS = RETURN_TYPES.map((value) => ({
   value,
@@ -25,6 +30,7 @@ export function ReturnFields({ control }: { control: Control<ExtensionValues> })
   const { field: typeField } = useController({ control, name: 'returnType' });
   const { field: periodField, fieldState } = useController({ control, name: 'periodLabel' });
   const periodLabel = periodField.value;
+  const { fontScale } = useWindowDimensions();
 
   function changeReturnType(returnType: GstReturnType): void {
     const isPeriodValid = listStatutoryDueDates({ returnType, periodLabel }).length > 0;
@@ -33,18 +39,22 @@ export function ReturnFields({ control }: { control: Control<ExtensionValues> })
   }
 
   return (
-    <>
-      <SelectField
-        label="Return"
-        valueText={RETURN_TYPE_LABELS[typeField.value]}
-        onPress={() => setOpenPicker('RETURN_TYPE')}
-      />
-      <SelectField
-        label="Period"
-        valueText={periodLabel === '' ? undefined : formatPeriod(periodLabel)}
-        error={fieldState.error?.message}
-        onPress={() => setOpenPicker('PERIOD')}
-      />
+    <View style={styles.row}>
+      <View style={[styles.field, { width: MIN_TYPE_FIELD_WIDTH * fontScale }]}>
+        <SelectField
+          label="Return"
+          valueText={RETURN_TYPE_LABELS[typeField.value]}
+          onPress={() => setOpenPicker('RETURN_TYPE')}
+        />
+      </View>
+      <View style={[styles.field, { width: MIN_PERIOD_FIELD_WIDTH * fontScale }]}>
+        <SelectField
+          label="Period"
+          valueText={periodLabel === '' ? undefined : formatPeriod(periodLabel)}
+          error={fieldState.error?.message}
+          onPress={() => setOpenPicker('PERIOD')}
+        />
+      </View>
       {openPicker === 'RETURN_TYPE' && (
         <OptionSheet
           label="Choose a return"
@@ -62,6 +72,11 @@ export function ReturnFields({ control }: { control: Control<ExtensionValues> })
           onDismiss={() => setOpenPicker(null)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  field: { flexGrow: 1, flexShrink: 1 },
+});
