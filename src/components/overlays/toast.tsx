@@ -76,9 +76,9 @@ function ToastView({
     <ThemeProvider theme={darkTheme}>
       <View role="alert" style={[styles.toast, { backgroundColor, marginBottom }]}>
         {type === 'error' ? (
-          <Icon name="alert-circle" color="overdue" size={20} />
+          <Icon name="alert-circle" color="overdue" size={24} />
         ) : (
-          <Icon name="check-circle" color="meterProgress" size={20} />
+          <Icon name="check-circle" color="meterProgress" size={24} />
         )}
         <WrappingRow trailing={actionButtons} style={styles.content}>
           <AppText style={styles.message}>{text1}</AppText>
@@ -92,7 +92,7 @@ function ToastView({
  * Renders toasts above `children`. `ToastView` positions itself, because the library reads
  * `bottomOffset` only when a toast opens and avoids the keyboard only on iOS.
  */
-export function ToastHost({ children }: { children?: ReactNode }): ReactNode {
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const [clearance, setClearance] = useState(0);
 
   function renderToast(params: ToastParams): ReactNode {
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   content: { justifyContent: 'flex-end' },
-  message: { fontSize: 14 },
+  message: { fontSize: 14, paddingVertical: 2 },
   actions: {
     flexShrink: 1,
     flexDirection: 'row',
