@@ -42,7 +42,7 @@ describe('partyValuesSchema', () => {
     [
       'a quarterly filer without a state',
       { filingFrequency: 'QUARTERLY' },
-      'Choose a state: it sets the quarterly GSTR-3B date',
+      'Choose a state: it sets the GSTR-3B date',
     ],
     [
       'a landline number',

@@ -64,7 +64,7 @@ export const partyValuesSchema = Joi.object<PartyValues, true>({
     .valid(...STATES.map(({ code }) => code))
     .required()
     .when('filingFrequency', { not: 'QUARTERLY', then: Joi.allow(null) })
-    .messages({ '*': 'Choose a state: it sets the quarterly GSTR-3B date' }),
+    .messages({ '*': 'Choose a state: it sets the GSTR-3B date' }),
   optionalReturnTypes: Joi.array()
     .items(Joi.string().valid(...OPTIONAL_RETURN_TYPES))
     .unique()

@@ -12,8 +12,8 @@ import { RETURN_TYPE_LABELS, type OptionalReturnType } from '../../domain/return
 import type { PartyFieldProps } from './use-party-form';
 
 const OPTIONAL_RETURN_HINTS: Record<OptionalReturnType, string> = {
-  IFF: 'Invoice upload between quarterly returns',
-  GSTR4: 'Owed yearly by every Composition dealer',
+  IFF: 'Invoice upload within a quarter',
+  GSTR4: 'Yearly, for all Composition dealers',
   GSTR9: 'Annual return, required above ₹2 crore',
   GSTR9C: 'Reconciliation, required above ₹5 crore',
   LUT: 'Yearly undertaking for exporters',

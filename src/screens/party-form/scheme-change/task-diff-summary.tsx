@@ -34,7 +34,7 @@ export function TaskDiffSummary({ taskDiff, today }: Props): ReactNode {
         <Banner
           icon="alert-outline"
           title={`Adds ${formatCount(addedOverdueCount, 'overdue return')}`}
-          message="Tick any that are already filed."
+          message="Afterwards, tick any already filed."
         />
       )}
       <Section title="What will happen">
