@@ -1,6 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/buttons/floating-action-button';
@@ -39,6 +39,16 @@ export function PartyList(): ReactNode {
   const listRef = useRef<FlashListRef<PartyListItem>>(null);
   useScrollToTop(listRef);
 
+  const rowCount = rows?.length ?? 0;
+  const renderRow = useCallback<ListRenderItem<PartyListItem>>(
+    ({ item, index }) => (
+      <CardSegment isFirst={index === 0} isLast={index === rowCount - 1}>
+        <PartyRow party={item} today={today} />
+      </CardSegment>
+    ),
+    [rowCount, today],
+  );
+
   function changeFilter(fields: Partial<PartyFilter>): void {
     setFilter({ ...filter, ...fields });
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -68,11 +78,7 @@ export function PartyList(): ReactNode {
           ref={listRef}
           data={rows}
           keyExtractor={(party) => party.id}
-          renderItem={({ item, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-              <PartyRow party={item} today={today} />
-            </CardSegment>
-          )}
+          renderItem={renderRow}
           ListEmptyComponent={
             <NoMatchState filter={filter} onReset={() => changeFilter(DEFAULT_FILTER)} />
           }
