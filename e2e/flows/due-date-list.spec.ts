@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { openNextNotification } from '../fake-device';
 import { clickControl, openScenario } from '../preview';
 
 const LONG_PRESS_DURATION_MS = 900;
@@ -22,10 +23,11 @@ test('a long press selects a return', async ({ page }) => {
 
 test('a tapped briefing scrolls to the returns due today', async ({ page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
+  await openScenario(page, 'thousand-parties', '/?view=date');
 
-  await openScenario(page, 'practice', '/?view=date&notificationId=briefing');
+  await openNextNotification(page, '2027-01-22T09:00', '130 returns due today');
 
-  await expect(page.getByText('Kaveri Medicals')).toBeInViewport();
+  await expect(page.getByRole('heading', { name: /^Today/ })).toBeInViewport();
 });
 
 test('a bulk edit scrolls back to the meter', async ({ page }) => {

@@ -78,3 +78,10 @@ test('By date: overdue', async ({ page }) => {
   await clickControl(page, /returns overdue or due today$/);
   await captureState(page, 'by-date-overdue');
 });
+
+test('By date: prompt', async ({ page }) => {
+  await openScenario(page, 'backup-due');
+  await clickControl(page, /^24 Sun/);
+  await page.getByText('Time for a backup').scrollIntoViewIfNeeded();
+  await captureState(page, 'by-date-prompt');
+});

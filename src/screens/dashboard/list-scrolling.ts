@@ -4,7 +4,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { IsoDate } from '../../domain/calendar/dates';
 import type { DashboardListRef } from './dashboard-item';
 import type { DueDateItem } from './due-date-list/due-date-items';
-import type { DueDateList } from './due-date-list/use-due-date-list';
 
 /** The first group with `dueDate`, or the first group of the list if there is none. */
 type ScrollTarget = { dueDate?: IsoDate };
@@ -16,15 +15,15 @@ function findTargetIndex(items: DueDateItem[], { dueDate }: ScrollTarget): numbe
   return index === -1 ? 0 : index;
 }
 
-/** Returns a function that scrolls to a group as soon as the due date list has loaded it. */
+/** Returns a function that scrolls to a group as soon as `items` is not `null`. */
 export function useScrollToGroup(
   listRef: DashboardListRef,
-  { items, isLoading }: DueDateList,
+  items: DueDateItem[] | null,
   initialTarget: ScrollTarget | null,
 ): (target: ScrollTarget) => void {
   const isMotionReduced = useReducedMotion();
   const [target, setTarget] = useState(initialTarget);
-  const index = target && !isLoading ? findTargetIndex(items, target) : null;
+  const index = target && items ? findTargetIndex(items, target) : null;
 
   useEffect(() => {
     if (index === null) return;

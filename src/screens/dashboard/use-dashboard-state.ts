@@ -46,7 +46,9 @@ export function useDashboardState(today: IsoDate, params: DashboardParams): Dash
   });
   const selection = useTaskSelection();
   const initialScrollTarget = params.notificationId ? { dueDate: today } : null;
-  const scrollToGroup = useScrollToGroup(listRef, dueDateList, initialScrollTarget);
+  // The list mounts only once `partyTree.dashboard` has loaded.
+  const listedItems = partyTree.dashboard && !dueDateList.isLoading ? dueDateList.items : null;
+  const scrollToGroup = useScrollToGroup(listRef, listedItems, initialScrollTarget);
   useScrollPastHeader(listRef, selection.isActive);
   useScrollToTop(listRef);
 
