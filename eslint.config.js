@@ -47,6 +47,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/screens/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use AppList.' },
+      ],
+    },
+  },
+  {
     files: TEST_FILES,
     extends: [jestPlugin.configs['flat/recommended']],
     rules: { 'jest/no-conditional-in-test': 'error' },
