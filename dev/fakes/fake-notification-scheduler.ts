@@ -46,8 +46,10 @@ export function createFakeNotificationScheduler(
 
   /** The fake clock has no change event, so every operation starts with this call. */
   function deliverDueRequests(): void {
-    for (const { request, alarmTime } of sortBy([...entries.values()], ['alarmTime'])) {
-      if (alarmTime === null || !isPast(alarmTime)) continue;
+    const dueEntries = [...entries.values()].filter(
+      ({ alarmTime }) => alarmTime !== null && isPast(alarmTime),
+    );
+    for (const { request } of sortBy(dueEntries, ['alarmTime'])) {
       entries.delete(request.id);
       if (!isChannelBlocked(settings, getChannel(request))) deliveredRequests.push(request);
     }

@@ -3,7 +3,11 @@ import dayjs from 'dayjs';
 import type { IsoDate, IsoInstant } from '../calendar/dates';
 import type { Reminder } from './reminder';
 
-const REPEAT_UNITS = { DAILY: 'day', WEEKLY: 'week', MONTHLY: 'month' } as const;
+const REPEAT_INTERVALS = {
+  DAILY: { unit: 'day', maxDayCount: 1 },
+  WEEKLY: { unit: 'week', maxDayCount: 7 },
+  MONTHLY: { unit: 'month', maxDayCount: 31 },
+} as const;
 
 /** Adds whole intervals to the first occurrence, so a short month does not shift later months. */
 function getNextOccurrence(
@@ -13,10 +17,11 @@ function getNextOccurrence(
   if (fireAt > after) return fireAt;
   if (repeat === 'NONE') return null;
 
-  const unit = REPEAT_UNITS[repeat];
+  const { unit, maxDayCount } = REPEAT_INTERVALS[repeat];
   const firstOccurrence = dayjs(fireAt);
-  const elapsedIntervalCount = dayjs(after).diff(firstOccurrence, unit);
-  for (let intervalCount = elapsedIntervalCount; ; intervalCount += 1) {
+  // A difference in days is several times cheaper in dayjs than one in months.
+  const minIntervalCount = Math.floor(dayjs(after).diff(firstOccurrence, 'day') / maxDayCount);
+  for (let intervalCount = minIntervalCount; ; intervalCount += 1) {
     const occurrence = firstOccurrence.add(intervalCount, unit).toISOString();
     if (occurrence > after) return occurrence;
   }
