@@ -9,6 +9,7 @@ import {
   type BackupReminder,
   type TaskDetails,
 } from '../domain/backup/backup';
+import type { PageRange } from '../domain/page-range';
 import type { Party } from '../domain/parties/party';
 import type { Reminder } from '../domain/reminders/reminder';
 import { isSameReturn } from '../domain/tasks/task';
@@ -46,12 +47,19 @@ const backupTaskJson = sql.raw(`
 /** `tasksJson` is the party's `BackupTask[]`, serialized by SQLite. */
 export function selectPartiesWithTasksJson(
   database: Database,
+  { offset, limit }: PageRange,
 ): { party: Party; tasksJson: string }[] {
   const tasksJson = sql<string>`(
     select format('[%s]', group_concat(${backupTaskJson}))
     from tasks where tasks.party_id = parties.id
   )`;
-  return database.select({ party: parties, tasksJson }).from(parties).all();
+  return database
+    .select({ party: parties, tasksJson })
+    .from(parties)
+    .orderBy(sql`rowid`)
+    .limit(limit)
+    .offset(offset)
+    .all();
 }
 
 export function selectBackupReminders(database: Database): BackupReminder[] {

@@ -1,10 +1,12 @@
 import { omit } from 'es-toolkit';
 
+import { generateSampleParties } from '../../../dev/sample-data/sample-parties';
 import { createBackup } from '../../../test/backups';
 import { addParty, createTestContext, findTask, QUARTERLY } from '../../../test/factories';
 import { selectExtensions, upsertExtension } from '../../database/extension-queries';
 import { updateTasks } from '../../database/task-queries';
 import { getParty, listPartyTasks } from '../parties/read-party';
+import { createParties } from '../parties/save-party';
 import { findReminder, saveReminder, snoozeReminder } from '../reminders';
 import { getSettings, saveSettings } from '../settings';
 import { importBackup } from './import-backup';
@@ -145,6 +147,15 @@ describe('serializeBackup', () => {
       '2027-05-05T04:30:00.000Z',
       {},
     ]);
+  });
+
+  it('writes each party once when they fill several pages', async () => {
+    const context = await createTestContext();
+    const parties = createParties(context, generateSampleParties(101));
+
+    const backup = await createBackup(context);
+
+    expect(backup.parties.map(({ id }) => id)).toEqual(parties.map(({ id }) => id));
   });
 
   // 10,000 monthly parties have 720,000 filed tasks after three years, which is then under 180 MB.
