@@ -49,6 +49,9 @@ function createNativeProject(displayName, testMatch, { watchPlugins, passWithNoT
 module.exports = {
   // The first render of a file transpiles the whole app when Jest's cache is cold.
   testTimeout: 180_000,
+  maxWorkers: '100%',
+  // A worker that has transpiled the app can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     createNodeProject('node', ['<rootDir>/{src,dev,test}/**/*.test.ts'], 'Asia/Kolkata'),
     createNodeProject('los-angeles', ['<rootDir>/src/domain/**/*.test.ts'], 'America/Los_Angeles'),
