@@ -11,8 +11,10 @@ import { getNotificationPlan } from '../../src/services/notifications/notificati
 import { reconcileNotifications } from '../../src/services/notifications/reconcile-notifications';
 import { getCurrentInstant } from '../../src/services/service-context';
 import { getSettings, saveSettings } from '../../src/services/settings';
+import { completeTasks } from '../../src/services/tasks/edit-tasks';
+import { pruneTasks } from '../../src/services/tasks/prune-tasks';
 import { renewTasks } from '../../src/services/tasks/renew-tasks';
-import { createTestContext } from '../factories';
+import { addParty, createTestContext } from '../factories';
 import { addPartyAction, listTasks, restoreSnapshotAction, userAction } from './user-actions';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 12 };
@@ -39,6 +41,17 @@ async function runActions(context, actions, afterEachAction) {
     await action.run(context);
     await afterEachAction?.();
   }
+}
+
+function addPartyWithPrunedTasks(context) {
+  addParty(context);
+  const earliestTasks = listTasks(context).slice(0, 4);
+  completeTasks(
+    context,
+    earliestTasks.map(({ id }) => id),
+  );
+  context.clock.setNow('2027-02-08T08:00');
+  pruneTasks(context);
 }
 
 function getTaskKey({ partyId, returnType, periodLabel }) {
@@ -89,6 +102,7 @@ describe('after any sequence of user actions and clock jumps', () => {
 
   it('a pruned task is never pending again', async () => {
     await assertForActionSequences(userAction, async (context, actions) => {
+      addPartyWithPrunedTasks(context);
       const prunedKeys = new Set();
 
       await runActions(context, actions, () => {
