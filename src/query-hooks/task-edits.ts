@@ -40,7 +40,7 @@ function formatSubject(tasks: Task[]): string {
 }
 
 /** Runs a task edit and shows a toast with one Undo for all of its tasks. `isPending` covers both. */
-export function useUndoableTaskEdit<Input>(
+function useUndoableTaskEdit<Input>(
   service: (context: ServiceContext, input: Input) => TaskEditResult | Promise<TaskEditResult>,
   { formatMessage, listExtraActions, ...options }: UndoableEditOptions<Input>,
 ): ServiceMutation<Input> {

@@ -7,7 +7,7 @@ import { RETURN_TYPES, type GstReturnType } from '../returns/return-types';
 import { getTaskDisplayStatus, type Task } from '../tasks/task';
 
 /** Spans the period of `task`, or one month that has no task. */
-export type GridCell = { startMonth: IsoMonth; monthCount: number; task: Task | null };
+type GridCell = { startMonth: IsoMonth; monthCount: number; task: Task | null };
 
 /** The cells cover April through March. */
 export type GridRow = { key: string; returnType: GstReturnType; cells: GridCell[] };
