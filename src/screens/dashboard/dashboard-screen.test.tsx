@@ -183,6 +183,8 @@ describe('a change of date', () => {
     context.clock.setNow('2027-06-01T02:00');
     await resumeApp();
 
-    expect(screen.getByRole('button', { name: 'Earlier, Before Jun, 2 overdue' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Earlier, Before Jun, 2 overdue' }),
+    ).toBeOnTheScreen();
   });
 });
