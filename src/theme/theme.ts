@@ -1,21 +1,16 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { darkColors, fontFamilies, lightColors, type Colors } from './tokens';
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+/** Extends `DefaultTheme`, because importing `MD3DarkTheme` puts all of Paper in the bundle. */
+function createPaperTheme(colors: Colors): MD3Theme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.medium, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryContainer,
@@ -32,8 +27,8 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
   };
 }
 
-export const lightTheme = createPaperTheme(MD3LightTheme, lightColors);
-export const darkTheme = createPaperTheme(MD3DarkTheme, darkColors);
+export const lightTheme = createPaperTheme(lightColors);
+export const darkTheme: MD3Theme = { ...createPaperTheme(darkColors), dark: true };
 
 export function useColors(): Colors {
   return useTheme().dark ? darkColors : lightColors;
