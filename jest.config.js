@@ -11,7 +11,6 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   'standard-navigation',
   '@shopify/flash-list',
-  'fast-check',
 ];
 
 const transformIgnorePatterns = [
