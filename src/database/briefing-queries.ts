@@ -1,11 +1,10 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { IsoDate } from '../domain/calendar/dates';
 import { MAX_NAMED_TASK_COUNT, type DueTaskGroup } from '../domain/notifications/briefings';
 import type { GstReturnType } from '../domain/returns/return-types';
 import type { Database } from './database';
-import { parties, tasks } from './schema';
-import { isInList, isTaskOfActiveParty, isTaskPending, partyNameOrder } from './sql-expressions';
+import { isTaskOfActiveParty, isTaskPending, partyNameOrder } from './sql-expressions';
 
 const MAX_SORTED_GROUP_SIZE = 100;
 
@@ -46,23 +45,4 @@ export function selectDueTaskGroups(database: Database, fromDate: IsoDate): DueT
     taskCount,
     firstParties: JSON.parse(firstPartiesJson),
   }));
-}
-
-export function countTasksDueOn(database: Database, dueDate: IsoDate): number {
-  const row = database
-    .select({ taskCount: count() })
-    .from(tasks)
-    .where(and(isTaskPending, eq(tasks.dueDate, dueDate), isTaskOfActiveParty))
-    .get();
-  return row?.taskCount ?? 0;
-}
-
-/** Counts all active parties, or only those in `partyIds`. */
-export function countActiveParties(database: Database, partyIds?: string[]): number {
-  const row = database
-    .select({ partyCount: count() })
-    .from(parties)
-    .where(and(eq(parties.active, true), partyIds && isInList(parties.id, partyIds)))
-    .get();
-  return row?.partyCount ?? 0;
 }

@@ -1,12 +1,13 @@
-import { count, eq, lt, type SQL } from 'drizzle-orm';
+import { and, count, eq, lt, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { RecordCounts } from '../domain/backup/backup';
-import type { IsoInstant } from '../domain/calendar/dates';
+import type { IsoDate, IsoInstant } from '../domain/calendar/dates';
 import type { Database } from './database';
 import { extensions, parties, reminders, tasks } from './schema';
+import { isInList, isTaskOfActiveParty, isTaskPending } from './sql-expressions';
 
-function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
   return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
 }
 
@@ -21,4 +22,15 @@ export function selectRecordCounts(database: Database): RecordCounts {
 
 export function countTasksClosedBefore(database: Database, cutoff: IsoInstant): number {
   return countRows(database, tasks, lt(tasks.completedAt, cutoff));
+}
+
+export function countTasksDueOn(database: Database, dueDate: IsoDate): number {
+  const isDue = and(isTaskPending, eq(tasks.dueDate, dueDate), isTaskOfActiveParty);
+  return countRows(database, tasks, isDue);
+}
+
+/** Counts all active parties, or only those in `partyIds`. */
+export function countActiveParties(database: Database, partyIds?: string[]): number {
+  const isCounted = and(eq(parties.active, true), partyIds && isInList(parties.id, partyIds));
+  return countRows(database, parties, isCounted);
 }

@@ -6,6 +6,7 @@ import type { ReturnKey, TaskId } from '../domain/tasks/task';
 import type { Database } from './database';
 import { parties, tasks } from './schema';
 import {
+  aggregateValues,
   isInList,
   isTaskOfActiveParty,
   isTaskPending,
@@ -20,7 +21,7 @@ export function selectDueDateGroups(
   { month, workflowStatus, searchText }: DueTaskFilter,
 ): Omit<DueDateGroup, 'key' | 'loadedTasks'>[] {
   const { dueDate, returnType, periodLabel } = tasks;
-  const taskIds = sql`json_group_array(${tasks.id})`.mapWith((json): TaskId[] => JSON.parse(json));
+  const taskIds = aggregateValues<TaskId>(tasks.id);
   const partyCondition = matchesPartySearch(searchText);
   const matchingPartyIds = database.select({ id: parties.id }).from(parties).where(partyCondition);
 

@@ -1,11 +1,11 @@
-import { and, desc, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Party } from '../domain/parties/party';
 import type { Extension, TaskGroup } from '../domain/returns/extensions';
 import type { ReturnKey, TaskId } from '../domain/tasks/task';
 import type { Database } from './database';
 import { extensions, parties, tasks } from './schema';
-import { isInList } from './sql-expressions';
+import { aggregateValues, isInList } from './sql-expressions';
 
 /** Parties with equal filing calendars. `party` is one of them. */
 type PartyGroup = { party: Party; partyIds: string[] };
@@ -24,10 +24,6 @@ export function upsertExtension(database: Database, { id, ...fields }: Extension
 
 export function deleteExtensionRow(database: Database, extensionId: string): void {
   database.delete(extensions).where(eq(extensions.id, extensionId)).run();
-}
-
-function aggregateValues<Value>(column: SQLWrapper): SQL<Value[]> {
-  return sql`json_group_array(${column})`.mapWith(JSON.parse);
 }
 
 function matchesPartyTask({ returnType, periodLabel }: ReturnKey): SQL | undefined {

@@ -1,6 +1,5 @@
 import {
   and,
-  count,
   desc,
   eq,
   getTableColumns,
@@ -18,6 +17,7 @@ import type { Party } from '../domain/parties/party';
 import type { PartyIdentity } from '../domain/party-sheets/import-preview';
 import type { InstantRange } from '../domain/tasks/history-export';
 import type { Task } from '../domain/tasks/task';
+import { countRows } from './count-queries';
 import type { Database } from './database';
 import { parties, tasks } from './schema';
 import { partyNameOrder } from './sql-expressions';
@@ -59,8 +59,7 @@ export function selectCompletionBounds(database: Database): IsoInstant[] {
 }
 
 export function countFilingRecords(database: Database, range: InstantRange): number {
-  const query = database.select({ recordCount: count() }).from(tasks);
-  return query.where(isCompletedInRange(range)).get()?.recordCount ?? 0;
+  return countRows(database, tasks, isCompletedInRange(range));
 }
 
 /** Returns the tasks that were closed in `range` and are not pruned, newest first. */

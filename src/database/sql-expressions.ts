@@ -8,6 +8,11 @@ export function isInList(column: SQLWrapper, values: (string | number)[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
+/** Selects the values of `column` in each group as an array. */
+export function aggregateValues<Value>(column: SQLWrapper): SQL<Value[]> {
+  return sql`json_group_array(${column})`.mapWith(JSON.parse);
+}
+
 /** Matches `searchText` literally, ignoring ASCII letter case. `%` and `_` are not wildcards. */
 function containsText(column: SQLWrapper, searchText: string): SQL {
   const pattern = `%${searchText.replace(/[\\%_]/g, '\\$&')}%`;

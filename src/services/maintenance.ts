@@ -1,4 +1,4 @@
-import { countActiveParties, countTasksDueOn } from '../database/briefing-queries';
+import { countActiveParties, countTasksDueOn } from '../database/count-queries';
 import type { ServiceDependencies } from '../ports/dependencies';
 import { reconcileNotifications } from './notifications/reconcile-notifications';
 import { createServiceContext, getToday, type ServiceContext } from './service-context';

@@ -1,4 +1,4 @@
-import { countActiveParties } from '../database/briefing-queries';
+import { countActiveParties } from '../database/count-queries';
 import { selectSettings } from '../database/settings-queries';
 import type { ServiceContext } from './service-context';
 

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { intersectionBy, uniq } from 'es-toolkit';
 
-import { countActiveParties } from '../../database/briefing-queries';
+import { countActiveParties } from '../../database/count-queries';
 import type { IsoInstant } from '../../domain/calendar/dates';
 import type { NotificationRequest } from '../../domain/notifications/notification';
 import { sortByFireTime } from '../../domain/notifications/notification-plan';
